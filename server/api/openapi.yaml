@@ -1,0 +1,1043 @@
+openapi: 3.0.3
+info:
+  title: Parwell API
+  version: 1.0.0
+  description: |
+    Inventory and purchasing for businesses that hold stock in several places.
+
+    Every authenticated write accepts an `Idempotency-Key` header of up to 128 characters.
+    Repeating a successful request with its key returns the first response and changes nothing.
+    Money is a decimal string. Lists are paginated with `cursor` and `limit`.
+security:
+  - bearerToken: []
+
+paths:
+  /healthz:
+    get:
+      operationId: getHealth
+      summary: Report that the process is running.
+      security: []
+      responses:
+        '200': { $ref: '#/components/responses/Health' }
+        default: { $ref: '#/components/responses/Error' }
+  /readyz:
+    get:
+      operationId: getReadiness
+      summary: Report that the database is reachable.
+      security: []
+      responses:
+        '200': { $ref: '#/components/responses/Health' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /auth/sign-up:
+    post:
+      operationId: signUp
+      summary: Create a user and a session.
+      security: []
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/SignUpInput' } } }
+      responses:
+        '201': { $ref: '#/components/responses/SessionToken' }
+        default: { $ref: '#/components/responses/Error' }
+  /auth/sign-in:
+    post:
+      operationId: signIn
+      summary: Create a session. Repeated failures give 429.
+      security: []
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/SignInInput' } } }
+      responses:
+        '200': { $ref: '#/components/responses/SessionToken' }
+        default: { $ref: '#/components/responses/Error' }
+  /auth/sign-out:
+    post:
+      operationId: signOut
+      summary: Revoke the current session.
+      responses:
+        '204': { description: The session is revoked. }
+        default: { $ref: '#/components/responses/Error' }
+  /me:
+    get:
+      operationId: getMe
+      summary: Get the signed-in user with their membership, if any.
+      responses:
+        '200':
+          description: The signed-in user.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Me' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /organizations:
+    post:
+      operationId: createOrganization
+      summary: Create an organization and its first location, owned by the signed-in user.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/CreateOrganizationInput' } } }
+      responses:
+        '201': { $ref: '#/components/responses/Organization' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /locations:
+    get:
+      operationId: listLocations
+      summary: List locations by name.
+      parameters:
+        - $ref: '#/components/parameters/IncludeArchived'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of locations.
+          content: { application/json: { schema: { $ref: '#/components/schemas/LocationPage' } } }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createLocation
+      summary: Add a location.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/CreateLocationInput' } } }
+      responses:
+        '201': { $ref: '#/components/responses/Location' }
+        default: { $ref: '#/components/responses/Error' }
+  /locations/{id}:
+    parameters: [{ $ref: '#/components/parameters/ResourceId' }]
+    put:
+      operationId: updateLocation
+      summary: Replace a location's name, type and address.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/LocationInput' } } }
+      responses:
+        '200': { $ref: '#/components/responses/Location' }
+        default: { $ref: '#/components/responses/Error' }
+  /locations/{id}/archived:
+    parameters: [{ $ref: '#/components/parameters/ResourceId' }]
+    put:
+      operationId: setLocationArchived
+      summary: Archive or restore a location. One that holds stock, or the last active one, gives 409.
+      requestBody: { $ref: '#/components/requestBodies/Archived' }
+      responses:
+        '200': { $ref: '#/components/responses/Location' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /categories:
+    get:
+      operationId: listCategories
+      summary: List categories by name.
+      parameters:
+        - $ref: '#/components/parameters/IncludeArchived'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of categories.
+          content: { application/json: { schema: { $ref: '#/components/schemas/CategoryPage' } } }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createCategory
+      summary: Add a category.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/CategoryInput' } } }
+      responses:
+        '201': { $ref: '#/components/responses/Category' }
+        default: { $ref: '#/components/responses/Error' }
+  /categories/{id}:
+    parameters: [{ $ref: '#/components/parameters/ResourceId' }]
+    put:
+      operationId: updateCategory
+      summary: Replace a category's name and icon.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/CategoryInput' } } }
+      responses:
+        '200': { $ref: '#/components/responses/Category' }
+        default: { $ref: '#/components/responses/Error' }
+  /categories/{id}/archived:
+    parameters: [{ $ref: '#/components/parameters/ResourceId' }]
+    put:
+      operationId: setCategoryArchived
+      summary: Archive or restore a category. One with active products gives 409.
+      requestBody: { $ref: '#/components/requestBodies/Archived' }
+      responses:
+        '200': { $ref: '#/components/responses/Category' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /products:
+    get:
+      operationId: listProducts
+      summary: List products by category and name, with uncategorized products last.
+      description: With `search`, each product holds only its matching variants.
+      parameters:
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/CategoryFilter'
+        - { name: archived, in: query, description: List archived products in place of active ones., schema: { type: boolean } }
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of products, without archived variants or stock levels.
+          content: { application/json: { schema: { $ref: '#/components/schemas/ProductPage' } } }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createProduct
+      summary: Add a product with its variants and their stock levels.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ProductInput' } } }
+      responses:
+        '201': { $ref: '#/components/responses/Product' }
+        default: { $ref: '#/components/responses/Error' }
+  /products/{id}:
+    parameters: [{ $ref: '#/components/parameters/ResourceId' }]
+    get:
+      operationId: getProduct
+      summary: Get a product with every variant and the member's stock levels.
+      responses:
+        '200': { $ref: '#/components/responses/Product' }
+        default: { $ref: '#/components/responses/Error' }
+    put:
+      operationId: updateProduct
+      summary: Replace a product. A variant left out is archived, and an archived one sent again is restored.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ProductInput' } } }
+      responses:
+        '200': { $ref: '#/components/responses/Product' }
+        default: { $ref: '#/components/responses/Error' }
+  /products/{id}/archived:
+    parameters: [{ $ref: '#/components/parameters/ResourceId' }]
+    put:
+      operationId: setProductArchived
+      summary: Archive or restore a product. Its remaining stock stays in inventory until it is used.
+      requestBody: { $ref: '#/components/requestBodies/Archived' }
+      responses:
+        '200': { $ref: '#/components/responses/Product' }
+        default: { $ref: '#/components/responses/Error' }
+  /variants/lookup:
+    get:
+      operationId: lookUpVariant
+      summary: Find the variant with this SKU, ignoring case and outer spaces. An unknown SKU gives 404.
+      parameters:
+        - { name: sku, in: query, required: true, schema: { type: string, minLength: 1, maxLength: 200 } }
+      responses:
+        '200':
+          description: The variant.
+          content: { application/json: { schema: { $ref: '#/components/schemas/VariantSummary' } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  /stock:
+    get:
+      operationId: listStockLevels
+      summary: List stock levels at the member's locations by product name.
+      parameters:
+        - $ref: '#/components/parameters/LocationFilter'
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/CategoryFilter'
+        - { name: lowStock, in: query, description: Only rows at or below a threshold above 0., schema: { type: boolean } }
+        - { name: outOfStock, in: query, description: Only low rows with nothing on hand., schema: { type: boolean } }
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of stock levels.
+          content: { application/json: { schema: { $ref: '#/components/schemas/StockLevelPage' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /stock/summary:
+    get:
+      operationId: getStockSummary
+      summary: Get stock totals, overall and for each of the member's locations.
+      parameters: [{ $ref: '#/components/parameters/LocationFilter' }]
+      responses:
+        '200':
+          description: The totals.
+          content: { application/json: { schema: { $ref: '#/components/schemas/StockSummary' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /stock/{id}:
+    parameters: [{ $ref: '#/components/parameters/StockLevelId' }]
+    get:
+      operationId: getStockLevel
+      summary: Get one stock level.
+      responses:
+        '200': { $ref: '#/components/responses/StockLevel' }
+        default: { $ref: '#/components/responses/Error' }
+  /stock/{id}/other-locations:
+    parameters: [{ $ref: '#/components/parameters/StockLevelId' }]
+    get:
+      operationId: listOtherLocationQuantities
+      summary: List the variant's quantity at the member's other locations, or at all others with the Transfers screen.
+      responses:
+        '200':
+          description: Every such location, on one page.
+          content: { application/json: { schema: { $ref: '#/components/schemas/LocationQuantityPage' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /stock/{id}/movements:
+    parameters: [{ $ref: '#/components/parameters/StockLevelId' }]
+    get:
+      operationId: listStockMovements
+      summary: List a stock level's movements, newest first.
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of movements.
+          content: { application/json: { schema: { $ref: '#/components/schemas/StockMovementPage' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /stock/{id}/adjust:
+    parameters: [{ $ref: '#/components/parameters/StockLevelId' }]
+    post:
+      operationId: adjustStock
+      summary: Change the quantity on hand.
+      description: A stale `version` gives 409 with the row in `details.current`. A negative result gives 422.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/AdjustStockInput' } } }
+      responses:
+        '200': { $ref: '#/components/responses/StockLevel' }
+        default: { $ref: '#/components/responses/Error' }
+  /stock/{id}/threshold:
+    parameters: [{ $ref: '#/components/parameters/StockLevelId' }]
+    put:
+      operationId: setStockThreshold
+      summary: Set the reorder threshold. 0 turns alerts off.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/SetStockThresholdInput' } } }
+      responses:
+        '200': { $ref: '#/components/responses/StockLevel' }
+        default: { $ref: '#/components/responses/Error' }
+  /movements/{id}/undo:
+    parameters: [{ $ref: '#/components/parameters/ResourceId' }]
+    post:
+      operationId: undoStockMovement
+      summary: Reverse the member's own adjustment, once, within 15 minutes.
+      responses:
+        '200': { $ref: '#/components/responses/StockLevel' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /alerts:
+    get:
+      operationId: listAlerts
+      summary: List low-stock alerts at the member's locations, newest first.
+      parameters:
+        - $ref: '#/components/parameters/LocationFilter'
+        - { name: state, in: query, description: Defaults to `active`., schema: { $ref: '#/components/schemas/AlertState' } }
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of alerts.
+          content: { application/json: { schema: { $ref: '#/components/schemas/AlertPage' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /alerts/{id}/dismiss:
+    parameters: [{ $ref: '#/components/parameters/ResourceId' }]
+    post:
+      operationId: dismissAlert
+      summary: Hide an active alert. The next change that leaves the row low raises a new one.
+      responses:
+        '200':
+          description: The dismissed alert.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Alert' } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  /activity:
+    get:
+      operationId: listActivity
+      summary: List activity entries that the member may see, newest first.
+      description: |
+        An action that changes many entities, such as an import, appears as one entry.
+        Filtering by `entityType` also lists its entry for each changed entity.
+      parameters:
+        - $ref: '#/components/parameters/LocationFilter'
+        - { name: memberId, in: query, schema: { type: string, format: uuid } }
+        - { name: entityType, in: query, schema: { $ref: '#/components/schemas/EntityType' } }
+        - { name: from, in: query, description: First day in the organization's time zone., schema: { type: string, format: date } }
+        - { name: to, in: query, description: Last day in the organization's time zone., schema: { type: string, format: date } }
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of entries.
+          content: { application/json: { schema: { $ref: '#/components/schemas/ActivityEntryPage' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /activity/members:
+    get:
+      operationId: listActivityMembers
+      summary: List the owner and the members who share a location with this member, for the user filter.
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of member names.
+          content: { application/json: { schema: { $ref: '#/components/schemas/MemberNamePage' } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  /dashboard:
+    get:
+      operationId: getDashboard
+      summary: Get the figures and recent activity of the member's locations.
+      parameters: [{ $ref: '#/components/parameters/LocationFilter' }]
+      responses:
+        '200':
+          description: The dashboard.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Dashboard' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /badges:
+    get:
+      operationId: getBadges
+      summary: Count what needs attention. The count of a screen that is not granted is 0.
+      parameters: [{ $ref: '#/components/parameters/LocationFilter' }]
+      responses:
+        '200':
+          description: The counts.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Badges' } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  /imports:
+    post:
+      operationId: createImport
+      summary: Upload a CSV or XLSX file and preview its effect. Changes no stock.
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              required: [file]
+              properties:
+                file: { type: string, format: binary }
+                locationId: { type: string, format: uuid }
+      responses:
+        '201': { $ref: '#/components/responses/ImportPreview' }
+        default: { $ref: '#/components/responses/Error' }
+  /imports/{id}/preview:
+    parameters: [{ $ref: '#/components/parameters/ResourceId' }]
+    post:
+      operationId: previewImport
+      summary: Preview an uploaded file again with corrected options, which are kept for the commit.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ImportOptions' } } }
+      responses:
+        '200': { $ref: '#/components/responses/ImportPreview' }
+        default: { $ref: '#/components/responses/Error' }
+  /imports/{id}/commit:
+    parameters: [{ $ref: '#/components/parameters/ResourceId' }]
+    post:
+      operationId: commitImport
+      summary: Apply an uploaded file, all or nothing.
+      requestBody:
+        content: { application/json: { schema: { $ref: '#/components/schemas/ImportOptions' } } }
+      responses:
+        '200': { $ref: '#/components/responses/ImportPreview' }
+        default: { $ref: '#/components/responses/Error' }
+
+components:
+  securitySchemes:
+    bearerToken: { type: http, scheme: bearer, bearerFormat: JWT }
+
+  parameters:
+    ResourceId: { name: id, in: path, required: true, schema: { type: string, format: uuid } }
+    StockLevelId:
+      name: id
+      in: path
+      required: true
+      description: '`{locationId}#{variantId}`, with `#` encoded as `%23`.'
+      schema: { type: string }
+    Cursor: { name: cursor, in: query, description: The previous page's `nextCursor`., schema: { type: string, maxLength: 8000 } }
+    Limit: { name: limit, in: query, description: Defaults to 50., schema: { type: integer, minimum: 1, maximum: 200 } }
+    Search:
+      name: search
+      in: query
+      description: Words that must all occur in the name or SKU, ignoring case and accents.
+      schema: { type: string, maxLength: 200 }
+    LocationFilter: { name: locationId, in: query, schema: { type: string, format: uuid } }
+    CategoryFilter: { name: categoryId, in: query, schema: { type: string, format: uuid } }
+    IncludeArchived: { name: includeArchived, in: query, schema: { type: boolean } }
+
+  requestBodies:
+    Archived:
+      required: true
+      content: { application/json: { schema: { $ref: '#/components/schemas/ArchivedInput' } } }
+
+  responses:
+    Error:
+      description: The request was refused or failed.
+      content: { application/json: { schema: { $ref: '#/components/schemas/Error' } } }
+    Health:
+      description: The check passed.
+      content: { application/json: { schema: { $ref: '#/components/schemas/Health' } } }
+    SessionToken:
+      description: A new session.
+      content: { application/json: { schema: { $ref: '#/components/schemas/SessionToken' } } }
+    Organization:
+      description: The organization.
+      content: { application/json: { schema: { $ref: '#/components/schemas/Organization' } } }
+    Location:
+      description: The location.
+      content: { application/json: { schema: { $ref: '#/components/schemas/Location' } } }
+    Category:
+      description: The category.
+      content: { application/json: { schema: { $ref: '#/components/schemas/Category' } } }
+    Product:
+      description: The product.
+      content: { application/json: { schema: { $ref: '#/components/schemas/Product' } } }
+    StockLevel:
+      description: The stock level.
+      content: { application/json: { schema: { $ref: '#/components/schemas/StockLevel' } } }
+    ImportPreview:
+      description: What the file changes, or has changed once committed.
+      content: { application/json: { schema: { $ref: '#/components/schemas/ImportPreview' } } }
+
+  schemas:
+    # Common
+    Error:
+      type: object
+      required: [code, message]
+      properties:
+        code: { type: string, example: insufficient_stock }
+        message: { type: string, description: Fit to show to the user., example: Only 2 available }
+        details:
+          type: object
+          description: '`fields` maps an input path such as `variants.0.sku` to its message. Other keys depend on `code`.'
+          additionalProperties: true
+    Health:
+      type: object
+      required: [status]
+      properties:
+        status: { type: string }
+    NextCursor: { type: string, nullable: true, description: Null on the last page. }
+    Name: { type: string, minLength: 1, maxLength: 200, pattern: '\S' }
+    Email: { type: string, maxLength: 254, pattern: '^\s*[^@\s]+@[^@\s]+\.[^@\s]+\s*$' }
+    NewPassword: { type: string, minLength: 8, maxLength: 72, description: At most 72 bytes of UTF-8. }
+    Note: { type: string, nullable: true, maxLength: 1000 }
+    Quantity: { type: integer, minimum: 0, maximum: 1000000000 }
+    Amount: { type: string, description: A decimal in the currency's minor unit., example: '204.00' }
+    UnitCost: { type: string, pattern: '^\d{1,9}(\.\d{1,4})?$', description: A decimal with up to four places., example: '0.068' }
+    ArchivedInput:
+      type: object
+      required: [archived]
+      properties:
+        archived: { type: boolean }
+
+    # Accounts
+    SignUpInput:
+      type: object
+      required: [email, password, displayName]
+      properties:
+        email: { $ref: '#/components/schemas/Email' }
+        password: { $ref: '#/components/schemas/NewPassword' }
+        displayName: { $ref: '#/components/schemas/Name' }
+    SignInInput:
+      type: object
+      required: [email, password]
+      properties:
+        email: { $ref: '#/components/schemas/Email' }
+        password: { type: string, minLength: 1, maxLength: 1000 }
+    SessionToken:
+      type: object
+      required: [token]
+      properties:
+        token: { type: string }
+    Me:
+      type: object
+      required: [user, member, organization, allowedActions]
+      properties:
+        user: { $ref: '#/components/schemas/User' }
+        member: { nullable: true, allOf: [{ $ref: '#/components/schemas/Member' }] }
+        organization: { nullable: true, allOf: [{ $ref: '#/components/schemas/Organization' }] }
+        allowedActions:
+          type: array
+          description: The `operationId` of each operation that this user may call.
+          items: { type: string }
+    User:
+      type: object
+      required: [id, email, displayName]
+      properties:
+        id: { type: string, format: uuid }
+        email: { type: string }
+        displayName: { type: string }
+    Role: { type: string, enum: [owner, manager, staff] }
+    Permission: { type: string, enum: [manageUsers] }
+    Screen:
+      type: string
+      enum: [dashboard, alerts, inventory, catalog, transfers, purchase_orders, vendors, reports, activity, journal, users]
+    Member:
+      type: object
+      required: [id, orgId, email, displayName, role, locationIds, screens, homeScreen, permissions, active]
+      properties:
+        id: { type: string, format: uuid }
+        orgId: { type: string, format: uuid }
+        userId: { type: string, format: uuid }
+        email: { type: string }
+        displayName: { type: string }
+        role: { $ref: '#/components/schemas/Role' }
+        locationIds:
+          type: array
+          description: Empty for the owner, who has every location.
+          items: { type: string, format: uuid }
+        screens: { type: array, items: { $ref: '#/components/schemas/Screen' } }
+        homeScreen: { $ref: '#/components/schemas/Screen' }
+        permissions: { type: array, items: { $ref: '#/components/schemas/Permission' } }
+        active: { type: boolean }
+    Organization:
+      type: object
+      required: [id, name, currency, currencyDigits, timeZone, createdAt]
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string }
+        currency: { type: string }
+        currencyDigits: { type: integer, description: Decimal places of the currency's minor unit. }
+        timeZone: { type: string }
+        createdAt: { type: string, format: date-time }
+    CreateOrganizationInput:
+      type: object
+      required: [name, currency, firstLocation]
+      properties:
+        name: { $ref: '#/components/schemas/Name' }
+        currency: { type: string, minLength: 3, maxLength: 3, description: An ISO 4217 code. }
+        timeZone: { type: string, maxLength: 100, description: An IANA name. Defaults to UTC. }
+        firstLocation: { $ref: '#/components/schemas/LocationInput' }
+
+    # Locations
+    LocationType: { type: string, enum: [office, clinic, storeroom, other] }
+    Address: { type: string, maxLength: 500 }
+    Location:
+      type: object
+      required: [id, name, type, address, archived, isAssigned]
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string }
+        type: { $ref: '#/components/schemas/LocationType' }
+        address: { type: string }
+        archived: { type: boolean }
+        isAssigned: { type: boolean, description: Whether this is one of the member's own locations. }
+    LocationInput:
+      type: object
+      required: [name, type]
+      properties:
+        name: { $ref: '#/components/schemas/Name' }
+        type: { $ref: '#/components/schemas/LocationType' }
+        address: { $ref: '#/components/schemas/Address' }
+    CreateLocationInput:
+      type: object
+      required: [name, type]
+      properties:
+        name: { $ref: '#/components/schemas/Name' }
+        type: { $ref: '#/components/schemas/LocationType' }
+        address: { $ref: '#/components/schemas/Address' }
+        copyFromLocationId:
+          type: string
+          format: uuid
+          description: Start with that location's items and thresholds, and nothing on hand.
+    LocationPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Location' } }
+        nextCursor: { $ref: '#/components/schemas/NextCursor' }
+
+    # Catalog
+    CategoryIcon:
+      type: string
+      enum: [general, gloves, protection, medication, liquids, instruments, restorative, hygiene, disposables, sterilization, imaging, laboratory, cleaning, office]
+    Category:
+      type: object
+      required: [id, name, icon, archived, productCount]
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string }
+        icon: { $ref: '#/components/schemas/CategoryIcon' }
+        archived: { type: boolean }
+        productCount: { type: integer, description: Active products. }
+    CategoryInput:
+      type: object
+      required: [name]
+      properties:
+        name: { $ref: '#/components/schemas/Name' }
+        icon: { $ref: '#/components/schemas/CategoryIcon' }
+    CategoryPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Category' } }
+        nextCursor: { $ref: '#/components/schemas/NextCursor' }
+    Product:
+      type: object
+      required: [id, name, unit, archived, version, variants]
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string }
+        unit: { type: string }
+        categoryId: { type: string, format: uuid }
+        archived: { type: boolean }
+        version: { type: integer }
+        variants: { type: array, items: { $ref: '#/components/schemas/Variant' } }
+    Variant:
+      type: object
+      required: [id, productId, name, sku, unitCost, archived]
+      properties:
+        id: { type: string, format: uuid }
+        productId: { type: string, format: uuid }
+        name: { type: string, description: Empty when the product's name says it all. }
+        sku: { type: string }
+        unitCost: { $ref: '#/components/schemas/UnitCost' }
+        archived: { type: boolean }
+        stockLevels:
+          type: array
+          description: At the member's active locations. Absent in lists.
+          items: { $ref: '#/components/schemas/VariantStockLevel' }
+    VariantStockLevel:
+      type: object
+      required: [id, locationId, onHand, reorderThreshold, isLow]
+      properties:
+        id: { type: string }
+        locationId: { type: string, format: uuid }
+        onHand: { type: integer }
+        reorderThreshold: { type: integer }
+        isLow: { type: boolean }
+    VariantSummary:
+      type: object
+      required: [id, productId, productName, name, sku, unit, unitCost, archived]
+      properties:
+        id: { type: string, format: uuid }
+        productId: { type: string, format: uuid }
+        productName: { type: string }
+        name: { type: string }
+        sku: { type: string }
+        unit: { type: string }
+        unitCost: { $ref: '#/components/schemas/UnitCost' }
+        archived: { type: boolean, description: True when the variant or its product is archived. }
+    ProductInput:
+      type: object
+      required: [name, unit, variants]
+      properties:
+        name: { $ref: '#/components/schemas/Name' }
+        unit: { type: string, minLength: 1, maxLength: 50, pattern: '\S' }
+        categoryId: { type: string, format: uuid, nullable: true }
+        version: { type: integer, description: Checked on update when sent. }
+        variants: { type: array, minItems: 1, maxItems: 200, items: { $ref: '#/components/schemas/VariantInput' } }
+    VariantInput:
+      type: object
+      required: [sku, unitCost]
+      properties:
+        id: { type: string, format: uuid, description: Names an existing variant on update. }
+        name: { type: string, maxLength: 200 }
+        sku: { type: string, minLength: 1, maxLength: 100, pattern: '\S' }
+        unitCost: { $ref: '#/components/schemas/UnitCost' }
+        stockLevels:
+          type: array
+          maxItems: 200
+          description: |
+            Locations at which to start stocking the variant. When absent, a new variant is stocked
+            at every active location. Naming a location that already stocks it gives 422.
+          items: { $ref: '#/components/schemas/OpeningStockInput' }
+    OpeningStockInput:
+      type: object
+      required: [locationId]
+      properties:
+        locationId: { type: string, format: uuid }
+        openingQuantity: { $ref: '#/components/schemas/Quantity' }
+        reorderThreshold: { $ref: '#/components/schemas/Quantity' }
+    ProductPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Product' } }
+        nextCursor: { $ref: '#/components/schemas/NextCursor' }
+
+    # Stock
+    StockLevel:
+      type: object
+      required: [id, locationId, locationName, variantId, productId, productName, variantName, sku, unit, onHand, reorderThreshold, isLow, value, archived, version, updatedAt]
+      properties:
+        id: { type: string }
+        locationId: { type: string, format: uuid }
+        locationName: { type: string }
+        variantId: { type: string, format: uuid }
+        productId: { type: string, format: uuid }
+        productName: { type: string }
+        variantName: { type: string }
+        categoryId: { type: string, format: uuid }
+        sku: { type: string }
+        unit: { type: string }
+        onHand: { type: integer }
+        reorderThreshold: { type: integer }
+        isLow: { type: boolean }
+        value: { $ref: '#/components/schemas/Amount' }
+        archived: { type: boolean, description: True when its product or variant or location is archived. }
+        version: { type: integer }
+        updatedAt: { type: string, format: date-time }
+        movementId: { type: string, format: uuid, description: In the response to an adjustment. Pass it to undo. }
+    StockLevelPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/StockLevel' } }
+        nextCursor: { $ref: '#/components/schemas/NextCursor' }
+    StockTotals:
+      type: object
+      required: [itemCount, unitCount, value, lowStockCount, outOfStockCount]
+      properties:
+        itemCount: { type: integer, description: Stock levels. }
+        unitCount: { type: integer }
+        value: { $ref: '#/components/schemas/Amount' }
+        lowStockCount: { type: integer, description: Low rows whether or not their alert was dismissed. }
+        outOfStockCount: { type: integer, description: Low rows with nothing on hand. }
+    LocationTotals:
+      type: object
+      required: [locationId, locationName, totals]
+      properties:
+        locationId: { type: string, format: uuid }
+        locationName: { type: string }
+        totals: { $ref: '#/components/schemas/StockTotals' }
+    StockSummary:
+      type: object
+      required: [totals, locations]
+      properties:
+        totals: { $ref: '#/components/schemas/StockTotals' }
+        locations: { type: array, items: { $ref: '#/components/schemas/LocationTotals' } }
+    LocationQuantity:
+      type: object
+      required: [locationId, locationName, onHand]
+      properties:
+        locationId: { type: string, format: uuid }
+        locationName: { type: string }
+        onHand: { type: integer }
+        stockLevelId: { type: string, description: Present at the member's own locations. }
+    LocationQuantityPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/LocationQuantity' } }
+        nextCursor: { $ref: '#/components/schemas/NextCursor' }
+    AdjustmentReason:
+      type: string
+      description: Only `count_correction` and `other` may add stock. `other` needs a note.
+      enum: [used, damaged, expired, count_correction, other]
+    AdjustStockInput:
+      type: object
+      required: [quantity, reason, version]
+      properties:
+        quantity: { type: integer, minimum: -1000000000, maximum: 1000000000, description: The signed change. Not 0. }
+        reason: { $ref: '#/components/schemas/AdjustmentReason' }
+        note: { $ref: '#/components/schemas/Note' }
+        version: { type: integer }
+    SetStockThresholdInput:
+      type: object
+      required: [reorderThreshold, version]
+      properties:
+        reorderThreshold: { $ref: '#/components/schemas/Quantity' }
+        version: { type: integer }
+    MovementReason:
+      type: string
+      enum: [used, damaged, expired, count_correction, other, opening_balance]
+    MovementSourceType: { type: string, enum: [adjustment, product, import] }
+    MovementAction: { type: string, enum: [undo] }
+    StockMovement:
+      type: object
+      required: [id, quantity, value, onHandAfter, reason, note, sourceType, sourceId, sourceLabel, memberName, at, isReversal, isReversed, allowedActions]
+      properties:
+        id: { type: string, format: uuid }
+        quantity: { type: integer }
+        value: { $ref: '#/components/schemas/Amount' }
+        onHandAfter: { type: integer }
+        reason: { $ref: '#/components/schemas/MovementReason' }
+        note: { type: string }
+        sourceType: { $ref: '#/components/schemas/MovementSourceType' }
+        sourceId: { type: string, format: uuid }
+        sourceLabel: { type: string, description: The source document's name. Empty for an adjustment. }
+        memberName: { type: string }
+        at: { type: string, format: date-time }
+        isReversal: { type: boolean, description: True for an undo. It keeps the reason of the movement that it reverses. }
+        isReversed: { type: boolean }
+        allowedActions: { type: array, items: { $ref: '#/components/schemas/MovementAction' } }
+    StockMovementPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/StockMovement' } }
+        nextCursor: { $ref: '#/components/schemas/NextCursor' }
+
+    # Alerts
+    AlertState: { type: string, enum: [active, dismissed, resolved] }
+    Alert:
+      type: object
+      required: [id, stockLevelId, state, raisedAt, stockLevel]
+      properties:
+        id: { type: string, format: uuid }
+        stockLevelId: { type: string }
+        state: { $ref: '#/components/schemas/AlertState' }
+        raisedAt: { type: string, format: date-time }
+        stockLevel: { $ref: '#/components/schemas/StockLevel' }
+    AlertPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Alert' } }
+        nextCursor: { $ref: '#/components/schemas/NextCursor' }
+
+    # Activity
+    EntityType: { type: string, enum: [stock_level, alert, product, category, import, location, organization] }
+    ActivityEntry:
+      type: object
+      description: |
+        `before` and `after` hold the fields that changed, under these names:
+
+        | `entityType` | `action` | Fields |
+        | --- | --- | --- |
+        | `stock_level` | `adjusted`, `adjustment_undone` | `onHand`; `reason` is a `MovementReason` |
+        | `stock_level` | `threshold_changed` | `reorderThreshold` |
+        | `alert` | `dismissed` | |
+        | `product` | `created`, `updated`, `archived`, `restored` | `name`, `unit`, `category` (its name), `variants` (`id`, `name`, `sku`, `unitCost`) |
+        | `category` | `created`, `updated`, `archived`, `restored` | `name`, `icon` |
+        | `location` | `created`, `updated`, `archived`, `restored` | `name`, `type`, `address`, `copiedFrom` (a location's name) |
+        | `import` | `committed` | Those of `ImportSummary` |
+        | `organization` | `created` | `name`, `currency`, `timeZone` |
+      required: [id, at, memberId, memberName, entityType, entityId, entityName, action, locationNames]
+      properties:
+        id: { type: string, format: uuid }
+        at: { type: string, format: date-time }
+        memberId: { type: string, format: uuid }
+        memberName: { type: string }
+        entityType: { $ref: '#/components/schemas/EntityType' }
+        entityId: { type: string }
+        entityName: { type: string, description: The entity's name at the time., example: 'Nitrile gloves, M' }
+        action: { type: string }
+        before: { type: object, additionalProperties: true }
+        after: { type: object, additionalProperties: true }
+        reason: { type: string }
+        note: { type: string }
+        locationNames: { type: array, items: { type: string } }
+    ActivityEntryPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/ActivityEntry' } }
+        nextCursor: { $ref: '#/components/schemas/NextCursor' }
+    MemberName:
+      type: object
+      required: [id, displayName]
+      properties:
+        id: { type: string, format: uuid }
+        displayName: { type: string }
+    MemberNamePage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/MemberName' } }
+        nextCursor: { $ref: '#/components/schemas/NextCursor' }
+
+    # Dashboard
+    Dashboard:
+      type: object
+      required: [hasProducts, stock, activeAlertCount, recentActivity]
+      properties:
+        hasProducts: { type: boolean }
+        stock: { $ref: '#/components/schemas/StockSummary' }
+        activeAlertCount: { type: integer }
+        recentActivity: { type: array, description: The last 10 entries., items: { $ref: '#/components/schemas/ActivityEntry' } }
+    Badges:
+      type: object
+      required: [activeAlertCount]
+      properties:
+        activeAlertCount: { type: integer }
+
+    # Import
+    ImportField:
+      type: string
+      enum: [ignored, sku, product_name, variant_name, category, unit, unit_cost, quantity, reorder_threshold]
+    ImportColumnMapping:
+      type: object
+      required: [index, field]
+      properties:
+        index: { type: integer, minimum: 0 }
+        field: { $ref: '#/components/schemas/ImportField' }
+    ImportOptions:
+      type: object
+      description: Each option that is absent keeps its value from the last preview.
+      properties:
+        locationId: { type: string, format: uuid, description: Where quantities and thresholds apply. }
+        columns: { type: array, maxItems: 500, items: { $ref: '#/components/schemas/ImportColumnMapping' } }
+        answers:
+          type: object
+          description: Maps a question's `key` to the `value` of the chosen option.
+          maxProperties: 50
+          additionalProperties: { type: string, maxLength: 200 }
+        skipInvalidRows: { type: boolean, description: Commit the valid rows although others have errors. }
+    ImportColumn:
+      type: object
+      required: [index, header, field, samples]
+      properties:
+        index: { type: integer }
+        header: { type: string }
+        field: { $ref: '#/components/schemas/ImportField' }
+        samples: { type: array, items: { type: string } }
+    ImportQuestionOption:
+      type: object
+      required: [value, label]
+      properties:
+        value: { type: string }
+        label: { type: string }
+    ImportQuestion:
+      type: object
+      description: Something that the file leaves ambiguous. A commit needs every question answered.
+      required: [key, message, options]
+      properties:
+        key: { type: string }
+        message: { type: string }
+        options: { type: array, items: { $ref: '#/components/schemas/ImportQuestionOption' } }
+        answer: { type: string }
+    ImportRowError:
+      type: object
+      required: [rowNumber, column, message]
+      properties:
+        rowNumber: { type: integer, description: As a spreadsheet numbers it. }
+        column: { type: string, description: The column's header. }
+        message: { type: string }
+    ImportRowEffect: { type: string, enum: [create, update, unchanged] }
+    ImportRow:
+      type: object
+      required: [rowNumber, effect, sku, productName, variantName]
+      properties:
+        rowNumber: { type: integer }
+        effect: { $ref: '#/components/schemas/ImportRowEffect' }
+        sku: { type: string }
+        productName: { type: string }
+        variantName: { type: string }
+        category: { type: string }
+        unit: { type: string }
+        unitCost: { $ref: '#/components/schemas/UnitCost' }
+        quantityBefore: { type: integer }
+        quantity: { type: integer }
+        reorderThreshold: { type: integer }
+    ImportSummary:
+      type: object
+      required: [rowCount, createdCount, updatedCount, unchangedCount, invalidRowCount, totalQuantity]
+      properties:
+        rowCount: { type: integer }
+        createdCount: { type: integer, description: New variants. }
+        updatedCount: { type: integer, description: Existing variants whose details or stock change. }
+        unchangedCount: { type: integer }
+        invalidRowCount: { type: integer }
+        totalQuantity: { type: integer, description: The sum of the valid rows' quantities. }
+    ImportPreview:
+      type: object
+      required: [id, fileName, isCommitted, columns, questions, blockers, summary, rows, errors]
+      properties:
+        id: { type: string, format: uuid }
+        fileName: { type: string }
+        isCommitted: { type: boolean }
+        locationId: { type: string, format: uuid }
+        columns: { type: array, items: { $ref: '#/components/schemas/ImportColumn' } }
+        questions: { type: array, items: { $ref: '#/components/schemas/ImportQuestion' } }
+        blockers:
+          type: array
+          description: What must be put right before a commit, such as a missing SKU column or location.
+          items: { type: string }
+        summary: { $ref: '#/components/schemas/ImportSummary' }
+        rows: { type: array, description: The first 100 valid rows., items: { $ref: '#/components/schemas/ImportRow' } }
+        errors: { type: array, description: The first 100 errors., items: { $ref: '#/components/schemas/ImportRowError' } }
