@@ -1,16 +1,16 @@
-import { activity } from './activity';
-import { alerts } from './alerts';
-import { auth } from './auth';
-import { catalog } from './catalog';
-import { common } from './common';
-import { dashboard } from './dashboard';
-import { errors } from './errors';
-import { formats } from './formats';
-import { imports } from './imports';
-import { inventory } from './inventory';
-import { locations } from './locations';
-import { settings } from './settings';
-import { shell } from './shell';
+import activity from './activity.json';
+import alerts from './alerts.json';
+import auth from './auth.json';
+import catalog from './catalog.json';
+import common from './common.json';
+import dashboard from './dashboard.json';
+import errors from './errors.json';
+import formats from './formats.json';
+import imports from './imports.json';
+import inventory from './inventory.json';
+import locations from './locations.json';
+import settings from './settings.json';
+import shell from './shell.json';
 
 export const en = {
   activity,
@@ -26,4 +26,4 @@ export const en = {
   locations,
   settings,
   shell,
-} as const;
+};

@@ -1,0 +1,154 @@
+import type { Page } from '@playwright/test';
+
+import { getMe, listLocations, signOut } from '@/services/api/generated';
+
+import { type Account, createCredentials, createMember, createUser } from './support/accounts';
+import { expect, test } from './support/fixtures';
+import {
+  abortRequests,
+  AFTER_REQUEST_TIMEOUT,
+  dropResponses,
+  suspendRequests,
+} from './support/network';
+
+const getField = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
+const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+
+async function submitSignIn(page: Page, { email, password }: Pick<Account, 'email' | 'password'>) {
+  await getField(page, 'Email').fill(email);
+  await getField(page, 'Password').fill(password);
+  await getButton(page, 'Sign in').click();
+}
+
+async function submitSignUp(page: Page, { email, password }: Pick<Account, 'email' | 'password'>) {
+  await getField(page, 'Your name').fill('Dana Whitfield');
+  await getField(page, 'Email').fill(email);
+  await getField(page, 'Password').fill(password);
+  await getButton(page, 'Create account').click();
+}
+
+async function submitOrganization(page: Page) {
+  await getField(page, 'Organization name').fill('Lakeside Dental');
+  await getField(page, 'First location').fill('Downtown');
+  await getButton(page, 'Create organization').click();
+}
+
+test('acceptance check 1: a new account creates an organization and lands on the empty dashboard', async ({
+  page,
+}) => {
+  await page.goto('/');
+  await getButton(page, 'Create account').click();
+  await submitSignUp(page, createCredentials());
+  await submitOrganization(page);
+
+  await expect(page.getByRole('heading', { name: 'Dashboard' })).toBeVisible();
+  await expect(page.getByText('Downtown').first()).toBeVisible();
+  await expect(page.getByText('Add your first product')).toBeVisible();
+});
+
+test("the organization takes the device's time zone", async ({ page, openAs }) => {
+  const user = await createUser();
+  await openAs(user);
+
+  await submitOrganization(page);
+
+  await expect(page).toHaveURL('/dashboard');
+  const { data: me } = await getMe({ client: user.client });
+  expect(me.organization?.timeZone).toBe('America/Chicago');
+});
+
+test('retrying after a lost response creates the organization once', async ({ page, openAs }) => {
+  const user = await createUser();
+  await openAs(user);
+  const restoreResponses = await dropResponses(page, 'POST /organizations');
+  await submitOrganization(page);
+  await expect(page.getByText("Can't reach server")).toBeVisible();
+
+  await restoreResponses();
+  await getButton(page, 'Retry').click();
+
+  await expect(page).toHaveURL('/dashboard');
+  expect((await listLocations({ client: user.client })).data.items).toHaveLength(1);
+});
+
+test('an email that is taken is refused', async ({ page }) => {
+  const user = await createUser();
+  await page.goto('/create-account');
+
+  await submitSignUp(page, user);
+
+  await expect(page.getByRole('alert')).toContainText(/already/i);
+});
+
+test('a member lands on their home screen', async ({ page, owner }) => {
+  const staff = await createMember(owner, { screens: ['inventory'] });
+  await page.goto('/');
+
+  await submitSignIn(page, staff);
+
+  await expect(page).toHaveURL('/inventory');
+});
+
+test('a wrong password is refused', async ({ page, owner }) => {
+  await page.goto('/');
+
+  await submitSignIn(page, { email: owner.email, password: 'wrong-password' });
+
+  await expect(page.getByRole('alert')).toContainText(/password/i);
+  await expect(page).toHaveURL('/sign-in');
+});
+
+test('Retry signs in once the server is reachable', async ({ page, owner }) => {
+  const restoreRequests = await abortRequests(page, 'POST /auth/sign-in');
+  await page.goto('/');
+  await submitSignIn(page, owner);
+  await expect(page.getByText("Can't reach server")).toBeVisible();
+
+  await restoreRequests();
+  await getButton(page, 'Retry').click();
+
+  await expect(page).toHaveURL('/dashboard');
+});
+
+test('a request without an answer times out', async ({ page }) => {
+  await suspendRequests(page, 'POST /auth/sign-in');
+  await page.goto('/');
+
+  await submitSignIn(page, createCredentials());
+
+  await expect(page.getByRole('alert')).toContainText('took too long', AFTER_REQUEST_TIMEOUT);
+});
+
+test('the session survives a restart', async ({ page, owner }) => {
+  await page.goto('/');
+  await submitSignIn(page, owner);
+  await expect(page).toHaveURL('/dashboard');
+
+  await page.reload();
+
+  await expect(page.getByRole('heading', { name: 'Dashboard' })).toBeVisible();
+});
+
+test('signing out revokes the session', async ({ page, owner, openAs }) => {
+  await openAs(owner, '/settings');
+  const revocation = page.waitForResponse('**/auth/sign-out');
+
+  await getButton(page, 'Sign out').click();
+
+  await expect(page).toHaveURL('/sign-in');
+  await revocation;
+  await expect(getMe({ client: owner.client })).rejects.toMatchObject({ status: 401 });
+});
+
+test('a revoked session returns to sign-in with an explanation', async ({
+  page,
+  owner,
+  openAs,
+}) => {
+  await signOut({ client: owner.client });
+
+  await openAs(owner, '/dashboard');
+
+  await expect(page).toHaveURL('/sign-in');
+  await expect(page.getByRole('status')).toContainText(/sign in/i);
+});

@@ -1,0 +1,1 @@
+export { CreateOrganizationPage as default } from '@/components/auth/CreateOrganizationPage';

@@ -1,1 +1,0 @@
-export const formats = {} as const;

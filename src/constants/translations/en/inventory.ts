@@ -1,1 +1,0 @@
-export const inventory = {} as const;

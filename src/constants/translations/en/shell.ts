@@ -1,1 +1,0 @@
-export const shell = {} as const;

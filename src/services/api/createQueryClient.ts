@@ -1,0 +1,35 @@
+import { MutationCache, QueryClient } from '@tanstack/react-query';
+
+import type { ApiError } from './ApiError';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    defaultError: ApiError;
+    mutationMeta: {
+      /** Set on a mutation that changes nothing that a query reads. */
+      skipsInvalidation?: boolean;
+    };
+  }
+}
+
+const STALE_TIME_MS = 10_000;
+
+export function createQueryClient(): QueryClient {
+  const queryClient: QueryClient = new QueryClient({
+    defaultOptions: {
+      // Every error state offers Retry; automatic retries would only delay it.
+      queries: { retry: false, staleTime: STALE_TIME_MS },
+      // The default mode would pause a write while offline and send it at some later time.
+      mutations: { networkMode: 'always' },
+    },
+    mutationCache: new MutationCache({
+      // One write can change stock, alerts, totals and activity, so every query is invalidated.
+      // Only mounted queries refetch. A 409 means that the cached data is out of date too.
+      onSettled(_data, error, _variables, _result, mutation) {
+        const isCacheStale = error === null || error.status === 409;
+        if (isCacheStale && !mutation.meta?.skipsInvalidation) void queryClient.invalidateQueries();
+      },
+    }),
+  });
+  return queryClient;
+}
