@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
-import { StatusBar } from 'expo-status-bar';
 
 import { useAppTheme, useLayout } from '@/components/ui';
 
@@ -29,20 +28,17 @@ export function AppShell() {
   const { palette } = useAppTheme();
   const { isCompact } = useLayout();
   return (
-    <>
-      <StatusBar style="light" />
-      <Tabs
-        backBehavior="history"
-        tabBar={(props) => <NavigationBar {...props} />}
-        screenLayout={({ route, children }) => (
-          <ScreenGuard routeName={route.name}>{children}</ScreenGuard>
-        )}
-        screenOptions={{
-          headerShown: false,
-          tabBarPosition: isCompact ? 'bottom' : 'left',
-          sceneStyle: { backgroundColor: palette.background },
-        }}
-      />
-    </>
+    <Tabs
+      backBehavior="history"
+      tabBar={(props) => <NavigationBar {...props} />}
+      screenLayout={({ route, children }) => (
+        <ScreenGuard routeName={route.name}>{children}</ScreenGuard>
+      )}
+      screenOptions={{
+        headerShown: false,
+        tabBarPosition: isCompact ? 'bottom' : 'left',
+        sceneStyle: { backgroundColor: palette.background },
+      }}
+    />
   );
 }

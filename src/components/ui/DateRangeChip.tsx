@@ -43,6 +43,9 @@ function useRangeFormatter() {
 const parseLocalDate = (date?: string) => (date ? moment(date, DATE_FORMAT).toDate() : undefined);
 const formatLocalDate = (date?: Date) => date && moment(date).format(DATE_FORMAT);
 
+const subtractDays = (date: string, dayCount: number) =>
+  moment(date).subtract(dayCount, 'days').format(DATE_FORMAT);
+
 function DateRangeSheet({
   value,
   onChange,
@@ -69,9 +72,7 @@ function DateRangeSheet({
       <View style={styles.presets}>
         <FilterBar>
           {PRESET_DAY_COUNTS.map((count) => {
-            const from = moment(today)
-              .subtract(count - 1, 'days')
-              .format(DATE_FORMAT);
+            const from = subtractDays(today, count - 1);
             return (
               <FilterChip
                 key={count}

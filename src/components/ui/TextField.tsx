@@ -7,6 +7,8 @@ import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { useAppTheme } from './theming';
 
+const passwordInputProps: TextInputProps = { autoCapitalize: 'none', autoCorrect: false };
+
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
   ref?: Ref<TextInput>;
   /** Masks the text and adds a button that reveals it. */
@@ -54,11 +56,8 @@ export function TextField({
           accessibilityHint={error ?? hint}
           placeholderTextColor={palette.textSecondary}
           maxFontSizeMultiplier={2}
-          {...(isPassword && {
-            secureTextEntry: !isRevealed,
-            autoCapitalize: 'none',
-            autoCorrect: false,
-          })}
+          secureTextEntry={isPassword && !isRevealed}
+          {...(isPassword && passwordInputProps)}
           {...inputProps}
           onFocus={(event) => {
             setIsFocused(true);

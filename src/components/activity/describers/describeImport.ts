@@ -1,0 +1,20 @@
+import { zImportSummary } from '@/services/api/generated/zod.gen';
+
+import { parseSnapshots, type Describer } from './describer';
+
+const COUNT_FIELDS = ['createdCount', 'updatedCount', 'unchangedCount', 'invalidRowCount'] as const;
+
+export const describeImport: Describer = (entry, { t }) => {
+  if (entry.action !== 'committed') return undefined;
+
+  const { after } = parseSnapshots(entry, zImportSummary.shape);
+  return {
+    icon: 'document-attach-outline',
+    tone: 'green',
+    sentence: t('activity.import.committed', { name: entry.entityName }),
+    details: COUNT_FIELDS.map((field) => {
+      const count = after?.[field];
+      return count ? t(`activity.import.${field}`, { count }) : undefined;
+    }),
+  };
+};

@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+
+import { LocationSwitcher, QueryState, ScrollPage } from '@/components/ui';
+import { useSelectedLocation } from '@/context/SelectedLocationContext';
+import { useMember } from '@/context/SessionContext';
+import { useDashboard } from '@/hooks/useDashboard';
+import type { Dashboard } from '@/services/api/generated';
+
+import { DashboardColumns } from './DashboardColumns';
+import { DashboardSkeleton } from './DashboardSkeleton';
+import { FirstUseState } from './FirstUseState';
+import { LocationTotalsCard } from './LocationTotalsCard';
+import { RecentActivityCard } from './RecentActivityCard';
+import { SummaryTiles } from './SummaryTiles';
+
+function DashboardContent({ dashboard }: { dashboard: Dashboard }) {
+  return (
+    <>
+      <SummaryTiles dashboard={dashboard} />
+      <DashboardColumns
+        main={<LocationTotalsCard locations={dashboard.stock.locations} />}
+        aside={<RecentActivityCard entries={dashboard.recentActivity} />}
+      />
+    </>
+  );
+}
+
+export function DashboardPage() {
+  const { t } = useTranslation();
+  const { organization } = useMember();
+  const { locationId } = useSelectedLocation();
+  const query = useDashboard(locationId);
+  return (
+    <ScrollPage
+      title={t('dashboard.title')}
+      subtitle={organization.name}
+      actions={<LocationSwitcher />}
+      onRefresh={query.refetch}
+    >
+      <QueryState query={query} skeleton={<DashboardSkeleton />}>
+        {(dashboard) =>
+          dashboard.hasProducts ? <DashboardContent dashboard={dashboard} /> : <FirstUseState />
+        }
+      </QueryState>
+    </ScrollPage>
+  );
+}

@@ -1,0 +1,99 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import {
+  createStylesHook,
+  Icon,
+  Row,
+  Text,
+  Touchable,
+  useAppTheme,
+  type IconName,
+} from '@/components/ui';
+import { radius, shadows, spacing, typography, type Tone } from '@/constants/theme';
+
+/** The advance of a bold tabular digit of Inter, in ems. */
+const DIGIT_WIDTH = 0.63;
+
+/** Shrinks the figure to fit on one line, since a wrapped or truncated amount would be misread. */
+function FittedFigure({ value }: { value: string }) {
+  const { fontScale } = useWindowDimensions();
+  const [width, setWidth] = useState(Infinity);
+  const preferredSize = typography.figureLarge.fontSize * fontScale;
+  const fontSize = Math.min(preferredSize, width / (value.length * DIGIT_WIDTH));
+  return (
+    <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || Infinity)}>
+      <Text
+        variant="figureLarge"
+        allowFontScaling={false}
+        style={{ fontSize, lineHeight: preferredSize * 1.3 }}
+      >
+        {value}
+      </Text>
+    </View>
+  );
+}
+
+interface SummaryTileProps {
+  icon: IconName;
+  tone: Tone;
+  label: string;
+  value: string;
+  caption: string;
+  /** Absent when the member may not open the tile's list. */
+  onPress?: () => void;
+}
+
+export function SummaryTile({ icon, tone, label, value, caption, onPress }: SummaryTileProps) {
+  const { t } = useTranslation();
+  const { tones } = useAppTheme();
+  const styles = useStyles();
+  const accessibilityLabel = t('dashboard.tiles.label', { label, value, caption });
+  const content = (
+    <>
+      <Row style={styles.header}>
+        <Icon name={icon} size={18} color={tone} />
+        <Text variant="label" color="muted" style={styles.label}>
+          {label}
+        </Text>
+        {onPress && <Icon name="chevron-forward" size={14} color="secondary" />}
+      </Row>
+      <FittedFigure value={value} />
+      <Text variant="secondary">{caption}</Text>
+      <View style={[styles.edge, { backgroundColor: tones[tone].bright }]} />
+    </>
+  );
+
+  if (!onPress) {
+    return (
+      <View accessible role="group" aria-label={accessibilityLabel} style={styles.tile}>
+        {content}
+      </View>
+    );
+  }
+  return (
+    <Touchable aria-label={accessibilityLabel} onPress={() => onPress()} style={styles.tile}>
+      {content}
+    </Touchable>
+  );
+}
+
+const useStyles = createStylesHook(({ palette }) => ({
+  tile: {
+    flexGrow: 1,
+    paddingHorizontal: 14,
+    paddingTop: 14,
+    paddingBottom: spacing.lg,
+    overflow: 'hidden',
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: palette.border,
+    backgroundColor: palette.card,
+    boxShadow: shadows.card,
+  },
+  header: { gap: 6, marginBottom: spacing.xs },
+  label: { flex: 1 },
+  edge: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 3 },
+}));
