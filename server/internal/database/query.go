@@ -1,0 +1,60 @@
+package database
+
+import (
+	"errors"
+	"fmt"
+
+	"github.com/jackc/pgx/v5/pgconn"
+	"gorm.io/gorm"
+
+	"parwell.app/server/internal/apperror"
+)
+
+// FindOne returns the row that query selects, or apperror.ErrNotFound.
+func FindOne[T any](query *gorm.DB) (*T, error) {
+	var row T
+	result := query.Find(&row)
+	if result.Error != nil {
+		return nil, fmt.Errorf("load %T: %w", row, result.Error)
+	}
+	if result.RowsAffected == 0 {
+		return nil, apperror.ErrNotFound
+	}
+	return &row, nil
+}
+
+// FindAll returns every row that query selects.
+func FindAll[T any](query *gorm.DB) ([]T, error) {
+	rows := []T{}
+	if err := query.Find(&rows).Error; err != nil {
+		return nil, fmt.Errorf("load %T: %w", rows, err)
+	}
+	return rows, nil
+}
+
+// CountRows returns the number of rows that query selects.
+func CountRows(query *gorm.DB) (int, error) {
+	var rowCount int64
+	if err := query.Count(&rowCount).Error; err != nil {
+		return 0, fmt.Errorf("count rows of %s: %w", query.Statement.Table, err)
+	}
+	return int(rowCount), nil
+}
+
+// InsertAll inserts rows in batches. It does nothing when there are none.
+func InsertAll[T any](query *gorm.DB, rows []T) error {
+	if len(rows) == 0 {
+		return nil
+	}
+	if err := query.Create(&rows).Error; err != nil {
+		return fmt.Errorf("insert %d rows of %T: %w", len(rows), rows, err)
+	}
+	return nil
+}
+
+// IsUnstorableText reports whether PostgreSQL refused a parameter for a NUL byte or invalid UTF-8.
+func IsUnstorableText(err error) bool {
+	const characterNotInRepertoire, untranslatableCharacter = "22021", "22P05"
+	pgError, ok := errors.AsType[*pgconn.PgError](err)
+	return ok && (pgError.Code == characterNotInRepertoire || pgError.Code == untranslatableCharacter)
+}

@@ -1,0 +1,45 @@
+package model
+
+import (
+	"time"
+
+	"github.com/google/uuid"
+
+	"parwell.app/server/internal/money"
+)
+
+// User is an account. Email is stored in lower case.
+type User struct {
+	ID           uuid.UUID
+	Email        string
+	DisplayName  string
+	PasswordHash string
+	CreatedAt    time.Time
+}
+
+// Session backs one bearer token. Deleting the row revokes the token.
+type Session struct {
+	ID        uuid.UUID
+	UserID    uuid.UUID
+	CreatedAt time.Time
+	ExpiresAt time.Time
+}
+
+// Organization is one business. Every other business row belongs to exactly one.
+type Organization struct {
+	ID                 uuid.UUID
+	Name               string
+	Currency           money.Currency
+	TimeZone           string
+	AccountingEndpoint *string
+	AccountCodes       *AccountCodes `gorm:"serializer:json"`
+	CreatedAt          time.Time
+}
+
+// AccountCodes names the organization's accounts in its accounting system.
+type AccountCodes struct {
+	Inventory string `json:"inventory"`
+	COGS      string `json:"cogs"`
+	Shrinkage string `json:"shrinkage"`
+	Payable   string `json:"payable"`
+}

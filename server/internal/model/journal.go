@@ -1,0 +1,41 @@
+package model
+
+import (
+	"time"
+
+	"github.com/google/uuid"
+)
+
+// JournalSourceType is the kind of event that a journal entry records.
+type JournalSourceType string
+
+// JournalAdjustment is the source of an entry for a change made by hand or by an import.
+const JournalAdjustment JournalSourceType = "adjustment"
+
+// JournalSyncStatus is the state of an entry's delivery to the accounting system.
+type JournalSyncStatus string
+
+// JournalPending is the status of an entry that awaits delivery.
+const JournalPending JournalSyncStatus = "pending"
+
+// JournalLine is a debit or a credit, as decimal strings, to one account code.
+type JournalLine struct {
+	Account string `json:"account"`
+	Debit   string `json:"debit"`
+	Credit  string `json:"credit"`
+}
+
+// JournalEntry is a balanced set of lines for the accounting system.
+type JournalEntry struct {
+	ID          uuid.UUID
+	OrgID       uuid.UUID
+	LocationIDs UUIDArray `gorm:"column:location_ids"`
+	SourceType  JournalSourceType
+	SourceID    uuid.UUID
+	Description string
+	Lines       []JournalLine `gorm:"serializer:json"`
+	SyncStatus  JournalSyncStatus
+	Attempts    int
+	LastError   *string
+	CreatedAt   time.Time
+}
