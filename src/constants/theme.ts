@@ -153,7 +153,12 @@ function buildTheme(isDark: boolean, sectionTone: SectionTone): AppTheme {
     tones,
     sectionTone,
     section,
-    fonts: paperFonts,
+    // The calendar draws its days in bodySmall and its months in titleSmall.
+    fonts: {
+      ...paperFonts,
+      bodySmall: { ...paperFonts.bodySmall, ...typography.body },
+      titleSmall: { ...paperFonts.titleSmall, ...typography.bodyStrong },
+    },
     colors: {
       ...paperTheme.colors,
       primary: section.band,
@@ -170,6 +175,7 @@ function buildTheme(isDark: boolean, sectionTone: SectionTone): AppTheme {
       outlineVariant: palette.divider,
       error: tones.red.accent,
       backdrop: palette.scrim,
+      elevation: { ...paperTheme.colors.elevation, level3: palette.card },
     },
   };
 }

@@ -5,9 +5,15 @@ import { Column } from '@/components/ui';
 
 import { useDashboardLayout } from './useDashboardLayout';
 
-/** Side by side on a wide window, and stacked otherwise. */
-export function DashboardColumns({ main, aside }: { main: ReactNode; aside: ReactNode }) {
-  const { hasTwoColumns } = useDashboardLayout();
+interface DashboardColumnsProps {
+  main: ReactNode;
+  aside: ReactNode;
+  /** Stacks the columns on a wide window too, for a `main` that is too short to fill one. */
+  isStacked?: boolean;
+}
+
+export function DashboardColumns({ main, aside, isStacked = false }: DashboardColumnsProps) {
+  const hasTwoColumns = useDashboardLayout().hasTwoColumns && !isStacked;
   return (
     <Column style={hasTwoColumns && styles.columns}>
       <Column flex={hasTwoColumns ? 7 : undefined}>{main}</Column>

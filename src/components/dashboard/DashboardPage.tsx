@@ -6,19 +6,30 @@ import { useMember } from '@/context/SessionContext';
 import { useDashboard } from '@/hooks/useDashboard';
 import type { Dashboard } from '@/services/api/generated';
 
+import { calculateValueShares } from './calculateValueShares';
 import { DashboardColumns } from './DashboardColumns';
 import { DashboardSkeleton } from './DashboardSkeleton';
 import { FirstUseState } from './FirstUseState';
 import { LocationTotalsCard } from './LocationTotalsCard';
 import { RecentActivityCard } from './RecentActivityCard';
 import { SummaryTiles } from './SummaryTiles';
+import { ValueShareCard } from './ValueShareCard';
 
 function DashboardContent({ dashboard }: { dashboard: Dashboard }) {
+  const { locations } = dashboard.stock;
+  const valueShares = calculateValueShares(locations);
+  const hasChart = valueShares.length > 1;
   return (
     <>
       <SummaryTiles dashboard={dashboard} />
       <DashboardColumns
-        main={<LocationTotalsCard locations={dashboard.stock.locations} />}
+        isStacked={!hasChart}
+        main={
+          <>
+            <LocationTotalsCard locations={locations} />
+            {hasChart && <ValueShareCard shares={valueShares} />}
+          </>
+        }
         aside={<RecentActivityCard entries={dashboard.recentActivity} />}
       />
     </>

@@ -50,6 +50,7 @@ export function SummaryTile({ icon, tone, label, value, caption, onPress }: Summ
   const { tones } = useAppTheme();
   const styles = useStyles();
   const accessibilityLabel = t('dashboard.tiles.label', { label, value, caption });
+  const tileStyle = [styles.tile, { borderBottomColor: tones[tone].bright }];
   const content = (
     <>
       <Row style={styles.header}>
@@ -61,19 +62,18 @@ export function SummaryTile({ icon, tone, label, value, caption, onPress }: Summ
       </Row>
       <FittedFigure value={value} />
       <Text variant="secondary">{caption}</Text>
-      <View style={[styles.edge, { backgroundColor: tones[tone].bright }]} />
     </>
   );
 
   if (!onPress) {
     return (
-      <View accessible role="group" aria-label={accessibilityLabel} style={styles.tile}>
+      <View accessible role="group" aria-label={accessibilityLabel} style={tileStyle}>
         {content}
       </View>
     );
   }
   return (
-    <Touchable aria-label={accessibilityLabel} onPress={() => onPress()} style={styles.tile}>
+    <Touchable aria-label={accessibilityLabel} onPress={() => onPress()} style={tileStyle}>
       {content}
     </Touchable>
   );
@@ -82,18 +82,14 @@ export function SummaryTile({ icon, tone, label, value, caption, onPress }: Summ
 const useStyles = createStylesHook(({ palette }) => ({
   tile: {
     flexGrow: 1,
-    paddingHorizontal: 14,
-    paddingTop: 14,
-    paddingBottom: spacing.lg,
-    overflow: 'hidden',
+    padding: 14,
     borderRadius: radius.card,
     borderWidth: 1,
-    borderBottomWidth: 0,
+    borderBottomWidth: 3,
     borderColor: palette.border,
     backgroundColor: palette.card,
     boxShadow: shadows.card,
   },
   header: { gap: 6, marginBottom: spacing.xs },
   label: { flex: 1 },
-  edge: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 3 },
 }));

@@ -1,0 +1,64 @@
+import { createMember } from './support/accounts';
+import { expect, test } from './support/fixtures';
+import { createSampleStock } from './support/sampleStock';
+
+test('shows staff with only Inventory that screen alone, as their home', async ({
+  page,
+  owner,
+  openAs,
+  isPhone,
+}) => {
+  await openAs(await createMember(owner, { screens: ['inventory'] }));
+
+  await expect(page.getByRole('heading', { name: 'Inventory' })).toBeVisible();
+  await expect(page.getByRole('tab')).toContainText(
+    isPhone ? ['Inventory', 'Menu'] : ['Inventory'],
+  );
+  await expect(page.getByRole('tab')).toHaveCount(isPhone ? 2 : 1);
+});
+
+test('refuses a deep link to a screen that is not granted', async ({ page, owner, openAs }) => {
+  await openAs(await createMember(owner, { screens: ['inventory'] }), '/catalog/new');
+
+  await expect(page.getByRole('heading', { name: "You don't have access" })).toBeVisible();
+});
+
+test('counts active alerts in the navigation', async ({ page, owner, openAs }) => {
+  await createSampleStock(owner);
+  await openAs(owner);
+
+  await expect(page.getByRole('tab', { name: 'Alerts' })).toContainText('1');
+});
+
+test('returns to the first page of a section when its entry is pressed again', async ({
+  page,
+  owner,
+  openAs,
+}) => {
+  await openAs(owner, '/catalog/categories');
+
+  await page.getByRole('tab', { name: 'Catalog' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Catalog', exact: true })).toBeVisible();
+});
+
+test('stays on a single-page section when its entry is pressed again', async ({
+  page,
+  owner,
+  openAs,
+}) => {
+  await openAs(owner, '/dashboard');
+
+  await page.getByRole('tab', { name: 'Dashboard' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Add your first product' })).toBeVisible();
+});
+
+test('keeps an open sheet through a rotation', async ({ page, owner, openAs }) => {
+  await openAs(owner, '/activity');
+  await page.getByRole('button', { name: 'Type: All types' }).click();
+
+  await page.setViewportSize({ width: 834, height: 1194 });
+
+  await expect(page.getByRole('radio', { name: 'Products' })).toBeVisible();
+});
