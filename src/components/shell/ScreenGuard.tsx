@@ -5,16 +5,15 @@ import { useTranslation } from 'react-i18next';
 import { Button, FailureState, Page, SectionTheme } from '@/components/ui';
 import { useMember } from '@/context/SessionContext';
 
-import { getHomePath, screenTable, SETTINGS_ROUTE } from './screenTable';
+import { findScreen, getHomePath, getRouteTone } from './screenTable';
 
 /** Applies a route's section color, and replaces a screen that is not granted with the no-access state. */
 export function ScreenGuard({ routeName, children }: PropsWithChildren<{ routeName: string }>) {
   const { t } = useTranslation();
   const { member } = useMember();
-  const screen = screenTable.find((entry) => entry.routeName === routeName);
-  const tone = screen?.tone ?? (routeName === SETTINGS_ROUTE ? 'gray' : 'blue');
+  const screen = findScreen(routeName);
   return (
-    <SectionTheme tone={tone}>
+    <SectionTheme tone={getRouteTone(routeName)}>
       {screen && !member.screens.includes(screen.key) ? (
         <Page title={t(`shell.screens.${screen.key}`)}>
           <FailureState failure="forbidden">

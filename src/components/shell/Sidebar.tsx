@@ -3,13 +3,22 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Avatar, Column, createStylesHook, Icon, Logo, Text, Touchable } from '@/components/ui';
+import {
+  Avatar,
+  Column,
+  createStylesHook,
+  Icon,
+  Logo,
+  Text,
+  Touchable,
+  useAppTheme,
+} from '@/components/ui';
 import { radius, spacing } from '@/constants/theme';
 import { useMember } from '@/context/SessionContext';
 
 import type { NavigationBarProps } from './NavigationItem';
 import { ScreenItem } from './ScreenItem';
-import { groupScreens, SETTINGS_ROUTE } from './screenTable';
+import { getRouteTone, groupScreens, SETTINGS_ROUTE } from './screenTable';
 import { useGrantedScreens } from './useGrantedScreens';
 
 const WIDTHS = { sidebar: 244, rail: 88 };
@@ -20,11 +29,17 @@ export function Sidebar({
 }: NavigationBarProps & { variant: 'sidebar' | 'rail' }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { tones } = useAppTheme();
   const insets = useSafeAreaInsets();
   const { member, organization } = useMember();
   const { screens, getBadgeCount } = useGrantedScreens();
   const isRail = variant === 'rail';
   const isSettingsActive = barProps.activeRouteName === SETTINGS_ROUTE;
+  // The status bar has white text, so the header band continues behind it over the sidebar.
+  const statusBarBackground = {
+    height: insets.top,
+    backgroundColor: tones[getRouteTone(barProps.activeRouteName)].band,
+  };
   const frame = {
     width: WIDTHS[variant] + insets.left,
     paddingLeft: insets.left,
@@ -34,6 +49,7 @@ export function Sidebar({
 
   return (
     <View style={[styles.sidebar, frame]}>
+      <View style={[styles.statusBarBackground, statusBarBackground]} />
       <View style={[styles.brand, isRail && styles.centered]}>
         <Logo />
         {!isRail && (
@@ -110,6 +126,7 @@ export function Sidebar({
 
 const useStyles = createStylesHook(({ palette, tones }) => ({
   sidebar: { borderRightWidth: 1, borderRightColor: palette.border, backgroundColor: palette.card },
+  statusBarBackground: { position: 'absolute', top: 0, left: 0, right: -1 },
   brand: {
     flexDirection: 'row',
     alignItems: 'center',

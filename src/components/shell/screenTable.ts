@@ -81,6 +81,14 @@ export function getRoutePath(routeName: string) {
   return `/${routeName}` as const;
 }
 
+export function findScreen(routeName: string): ScreenEntry | undefined {
+  return screenTable.find((screen) => screen.routeName === routeName);
+}
+
+export function getRouteTone(routeName: string): SectionTone {
+  return findScreen(routeName)?.tone ?? (routeName === SETTINGS_ROUTE ? 'gray' : 'blue');
+}
+
 export function getGrantedScreens(member: Pick<Member, 'screens'>): ScreenEntry[] {
   return screenTable.filter(({ key }) => member.screens.includes(key));
 }

@@ -45,11 +45,24 @@ export function PagedList<Item>({
 }: PagedListProps<Item>) {
   const styles = useStyles();
   const listRef = useRef<FlashListRef<Item>>(null);
+  const isNextPageDeferred = useRef(false);
   const refreshControl = useRefreshControl(query.refetch);
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [scrollResetKey]);
+
+  // FlashList reports the end once, so a report during a refetch must wait for it to finish.
+  useEffect(() => {
+    if (!isNextPageDeferred.current || query.isFetching) return;
+    isNextPageDeferred.current = false;
+    loadNextPage();
+  }, [query.isFetching, loadNextPage]);
+
+  function handleEndReached() {
+    if (query.isRefetching) isNextPageDeferred.current = true;
+    else if (!query.isFetchNextPageError) loadNextPage();
+  }
 
   function renderCell({ item, index }: ListRenderItemInfo<Item>) {
     const sectionTitle = getSectionTitle?.(item);
@@ -93,7 +106,7 @@ export function PagedList<Item>({
               data={items}
               keyExtractor={getKey}
               renderItem={renderCell}
-              onEndReached={query.isFetchNextPageError ? undefined : loadNextPage}
+              onEndReached={handleEndReached}
               onEndReachedThreshold={1}
               // The default would keep newly prepended items out of sight above the viewport.
               maintainVisibleContentPosition={{ disabled: true }}

@@ -10,20 +10,23 @@ function renderSheet(props: { isDirty?: boolean; isBusy?: boolean } = {}) {
   return { user, onClose };
 }
 
-const pressAndroidBack = () => fireEvent(screen.root, 'requestClose');
+async function pressAndroidBack() {
+  await screen.findByRole('heading', { name: 'Adjust stock' });
+  fireEvent(screen.root, 'requestClose');
+}
 
-it('closes on Android Back', () => {
+it('closes on Android Back', async () => {
   const { onClose } = renderSheet();
 
-  pressAndroidBack();
+  await pressAndroidBack();
 
   expect(onClose).toHaveBeenCalledTimes(1);
 });
 
-it('stays open while it is busy', () => {
+it('stays open while it is busy', async () => {
   const { onClose } = renderSheet({ isBusy: true });
 
-  pressAndroidBack();
+  await pressAndroidBack();
 
   expect(onClose).not.toHaveBeenCalled();
 });
@@ -41,7 +44,7 @@ it('keeps typed input when the user chooses Keep editing', async () => {
 it('closes with typed input when the user chooses Discard', async () => {
   const { user, onClose } = renderSheet({ isDirty: true });
 
-  pressAndroidBack();
+  await pressAndroidBack();
   await user.press(screen.getByRole('button', { name: 'Discard' }));
 
   expect(onClose).toHaveBeenCalledTimes(1);
