@@ -58,6 +58,55 @@ paths:
       responses:
         '204': { description: The session is revoked. }
         default: { $ref: '#/components/responses/Error' }
+  /auth/sign-out-everywhere:
+    post:
+      operationId: signOutEverywhere
+      summary: Revoke every session of the user, including this one.
+      responses:
+        '204': { description: The sessions are revoked. }
+        default: { $ref: '#/components/responses/Error' }
+  /auth/forgot-password:
+    post:
+      operationId: requestPasswordReset
+      summary: Mail a reset code, which replaces any earlier one.
+      description: |
+        The response is the same whether or not the address has an account.
+        The code has 8 characters, lasts 1 hour and allows 5 tries. More than 5 requests in an hour give 429.
+      security: []
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/RequestPasswordResetInput' } } }
+      responses:
+        '202': { description: The request is accepted. }
+        default: { $ref: '#/components/responses/Error' }
+  /auth/reset-password:
+    post:
+      operationId: resetPassword
+      summary: Set a new password with a reset code, and revoke every session.
+      description: |
+        A wrong, used or expired code gives 422 `invalid_reset_code` on the field `code`.
+      security: []
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ResetPasswordInput' } } }
+      responses:
+        '204': { description: The password is set. Sign in with it. }
+        default: { $ref: '#/components/responses/Error' }
+  /auth/leave-organization:
+    post:
+      operationId: leaveOrganization
+      summary: End a deactivated membership and create a session without an organization.
+      description: |
+        This is for a user whose sign-in gives 401 `member_deactivated`. Afterwards they can accept an invitation,
+        create an organization or delete their account, and an admin can no longer reactivate them.
+        An active member gets 409 `member_active`.
+      security: []
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/SignInInput' } } }
+      responses:
+        '200': { $ref: '#/components/responses/SessionToken' }
+        default: { $ref: '#/components/responses/Error' }
   /me:
     get:
       operationId: getMe
@@ -66,6 +115,52 @@ paths:
         '200':
           description: The signed-in user.
           content: { application/json: { schema: { $ref: '#/components/schemas/Me' } } }
+        default: { $ref: '#/components/responses/Error' }
+    patch:
+      operationId: updateProfile
+      summary: Change the user's name.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/UpdateProfileInput' } } }
+      responses:
+        '200':
+          description: The user.
+          content: { application/json: { schema: { $ref: '#/components/schemas/User' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /me/password:
+    put:
+      operationId: changePassword
+      summary: Change the password and revoke every other session.
+      description: |
+        A wrong password gives 422 `incorrect_password` on the field `currentPassword`. Repeated failures give 429.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ChangePasswordInput' } } }
+      responses:
+        '204': { description: The password is changed. }
+        default: { $ref: '#/components/responses/Error' }
+  /me/delete:
+    post:
+      operationId: deleteAccount
+      summary: Delete the user. The activity log keeps their entries and name.
+      description: |
+        A wrong password gives 422 `incorrect_password` on the field `password`. Repeated failures give 429.
+        An owner gets 409 `owner_has_members` while another member is active. Otherwise their organization closes for good.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/DeleteAccountInput' } } }
+      responses:
+        '204': { description: The user and their sessions are deleted. }
+        default: { $ref: '#/components/responses/Error' }
+  /organization:
+    patch:
+      operationId: updateOrganization
+      summary: Change the organization's name or time zone.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/UpdateOrganizationInput' } } }
+      responses:
+        '200': { $ref: '#/components/responses/Organization' }
         default: { $ref: '#/components/responses/Error' }
   /organizations:
     post:
@@ -76,6 +171,107 @@ paths:
         content: { application/json: { schema: { $ref: '#/components/schemas/CreateOrganizationInput' } } }
       responses:
         '201': { $ref: '#/components/responses/Organization' }
+        default: { $ref: '#/components/responses/Error' }
+
+  /members:
+    get:
+      operationId: listMembers
+      summary: List active and deactivated members by name. A manager sees the owner and those who share a location.
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of members.
+          content: { application/json: { schema: { $ref: '#/components/schemas/TeamMemberPage' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /members/{id}:
+    parameters: [{ $ref: '#/components/parameters/ResourceId' }]
+    get:
+      operationId: getMember
+      summary: Get a member.
+      responses:
+        '200': { $ref: '#/components/responses/TeamMember' }
+        default: { $ref: '#/components/responses/Error' }
+    patch:
+      operationId: updateMember
+      summary: Change a member's grants, or deactivate or reactivate them. Omitted fields stay as they are.
+      description: |
+        When `screens` no longer holds the home screen, home becomes `dashboard` if that is granted.
+        Otherwise the result is 422 on the field `homeScreen`.
+        A grant that the caller lacks gives 403 `grant_exceeds_own` on its field, and a stale `version` gives 409.
+        A deactivated member gets 401 `member_deactivated`, and signs in again once reactivated.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/UpdateMemberInput' } } }
+      responses:
+        '200': { $ref: '#/components/responses/TeamMember' }
+        default: { $ref: '#/components/responses/Error' }
+  /grant-options:
+    get:
+      operationId: getGrantOptions
+      summary: Get what the calling admin may grant, with the defaults of each role.
+      responses:
+        '200':
+          description: The options.
+          content: { application/json: { schema: { $ref: '#/components/schemas/GrantOptions' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /invitations:
+    get:
+      operationId: listInvitations
+      summary: List the invitations that are neither accepted nor revoked, newest first.
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of invitations.
+          content: { application/json: { schema: { $ref: '#/components/schemas/InvitationPage' } } }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createInvitation
+      summary: Invite an email address and mail it a code, which lasts 7 days.
+      description: |
+        The address of a member gives 409 `email_is_member`, and one with a pending invitation 409 `already_invited`,
+        both on the field `email`. Grants are checked as in `updateMember`.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/CreateInvitationInput' } } }
+      responses:
+        '201': { $ref: '#/components/responses/IssuedInvitation' }
+        default: { $ref: '#/components/responses/Error' }
+  /invitations/accept:
+    post:
+      operationId: acceptInvitation
+      summary: Join an organization as the signed-in user to whose address the code was sent.
+      description: |
+        Refusals on the field `code` are 422 `invalid_invitation_code`, `invitation_expired` and `invitation_suspended`.
+        A member gets 409 `already_member`. Repeated failures give 429.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/AcceptInvitationInput' } } }
+      responses:
+        '200':
+          description: The new member.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Member' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /invitations/{id}/resend:
+    parameters: [{ $ref: '#/components/parameters/ResourceId' }]
+    post:
+      operationId: resendInvitation
+      summary: Mail a new code, which replaces the old one. The caller becomes the inviter.
+      responses:
+        '200': { $ref: '#/components/responses/IssuedInvitation' }
+        default: { $ref: '#/components/responses/Error' }
+  /invitations/{id}/revoke:
+    parameters: [{ $ref: '#/components/parameters/ResourceId' }]
+    post:
+      operationId: revokeInvitation
+      summary: Revoke an invitation, so that its code stops working.
+      responses:
+        '200':
+          description: The invitation.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Invitation' } } }
         default: { $ref: '#/components/responses/Error' }
 
   /locations:
@@ -476,6 +672,12 @@ components:
     Organization:
       description: The organization.
       content: { application/json: { schema: { $ref: '#/components/schemas/Organization' } } }
+    TeamMember:
+      description: The member.
+      content: { application/json: { schema: { $ref: '#/components/schemas/TeamMember' } } }
+    IssuedInvitation:
+      description: The invitation with its code, which no other response holds.
+      content: { application/json: { schema: { $ref: '#/components/schemas/IssuedInvitation' } } }
     Location:
       description: The location.
       content: { application/json: { schema: { $ref: '#/components/schemas/Location' } } }
@@ -601,6 +803,158 @@ components:
         currency: { type: string, minLength: 3, maxLength: 3, description: An ISO 4217 code. }
         timeZone: { type: string, maxLength: 100, description: An IANA name. Defaults to UTC. }
         firstLocation: { $ref: '#/components/schemas/LocationInput' }
+    UpdateOrganizationInput:
+      type: object
+      properties:
+        name: { $ref: '#/components/schemas/Name' }
+        timeZone: { type: string, minLength: 1, maxLength: 100, description: An IANA name. }
+    UpdateProfileInput:
+      type: object
+      required: [displayName]
+      properties:
+        displayName: { $ref: '#/components/schemas/Name' }
+    CurrentPassword: { type: string, minLength: 1, maxLength: 1000 }
+    OneTimeCode: { type: string, minLength: 1, maxLength: 100, pattern: '\S', description: 'Case, spaces and dashes are ignored.' }
+    ChangePasswordInput:
+      type: object
+      required: [currentPassword, newPassword]
+      properties:
+        currentPassword: { $ref: '#/components/schemas/CurrentPassword' }
+        newPassword: { $ref: '#/components/schemas/NewPassword' }
+    DeleteAccountInput:
+      type: object
+      required: [password]
+      properties:
+        password: { $ref: '#/components/schemas/CurrentPassword' }
+    RequestPasswordResetInput:
+      type: object
+      required: [email]
+      properties:
+        email: { $ref: '#/components/schemas/Email' }
+    ResetPasswordInput:
+      type: object
+      required: [email, code, newPassword]
+      properties:
+        email: { $ref: '#/components/schemas/Email' }
+        code: { $ref: '#/components/schemas/OneTimeCode' }
+        newPassword: { $ref: '#/components/schemas/NewPassword' }
+
+    # Team
+    GrantedLocationIds: { type: array, minItems: 1, maxItems: 1000, items: { type: string, format: uuid } }
+    GrantedScreens:
+      type: array
+      description: '`users` is kept only together with the permission `manageUsers`.'
+      minItems: 1
+      maxItems: 50
+      items: { $ref: '#/components/schemas/Screen' }
+    GrantedPermissions:
+      type: array
+      description: When omitted for a new role, the role's defaults apply.
+      maxItems: 50
+      items: { $ref: '#/components/schemas/Permission' }
+    LocationName:
+      type: object
+      required: [id, name]
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string }
+    TeamMember:
+      allOf:
+        - $ref: '#/components/schemas/Member'
+        - type: object
+          required: [locationNames, version, allowedActions]
+          properties:
+            locationNames: { type: array, description: Names of the active locations among `locationIds`., items: { type: string } }
+            version: { type: integer }
+            allowedActions: { type: array, description: 'Holds `updateMember` when the caller may edit this member.', items: { type: string } }
+    TeamMemberPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/TeamMember' } }
+        nextCursor: { $ref: '#/components/schemas/NextCursor' }
+    UpdateMemberInput:
+      type: object
+      properties:
+        role: { $ref: '#/components/schemas/Role' }
+        locationIds: { $ref: '#/components/schemas/GrantedLocationIds' }
+        screens: { $ref: '#/components/schemas/GrantedScreens' }
+        homeScreen: { $ref: '#/components/schemas/Screen' }
+        permissions: { $ref: '#/components/schemas/GrantedPermissions' }
+        active: { type: boolean }
+        version: { type: integer, description: Checked when sent. }
+    GrantOptions:
+      type: object
+      description: A member may also keep a screen or an archived location that they have and that is not listed here.
+      required: [roles, locations]
+      properties:
+        roles: { type: array, description: The first is the default., items: { $ref: '#/components/schemas/RoleOption' } }
+        locations: { type: array, description: Active locations by name., items: { $ref: '#/components/schemas/LocationName' } }
+    RoleOption:
+      type: object
+      required: [role, screens, permissions, defaultScreens, defaultHomeScreen, defaultPermissions]
+      properties:
+        role: { $ref: '#/components/schemas/Role' }
+        screens: { type: array, description: What the caller may grant to this role., items: { $ref: '#/components/schemas/ScreenOption' } }
+        permissions: { type: array, description: What the caller may grant to this role., items: { $ref: '#/components/schemas/Permission' } }
+        defaultScreens: { type: array, items: { $ref: '#/components/schemas/Screen' } }
+        defaultHomeScreen: { $ref: '#/components/schemas/Screen' }
+        defaultPermissions: { type: array, items: { $ref: '#/components/schemas/Permission' } }
+    ScreenOption:
+      type: object
+      required: [screen]
+      properties:
+        screen: { $ref: '#/components/schemas/Screen' }
+        requiredPermission: { $ref: '#/components/schemas/Permission' }
+    InvitationStatus:
+      type: string
+      description: '`suspended` means that the inviter may no longer give these grants. A resend makes it, or an expired one, pending again.'
+      enum: [pending, expired, suspended, revoked]
+    Invitation:
+      type: object
+      required: [id, email, role, locationIds, locationNames, screens, homeScreen, permissions, status, invitedByName, sentAt, expiresAt, allowedActions]
+      properties:
+        id: { type: string, format: uuid }
+        email: { type: string }
+        role: { $ref: '#/components/schemas/Role' }
+        locationIds: { type: array, items: { type: string, format: uuid } }
+        locationNames: { type: array, description: Names of the active locations among `locationIds`., items: { type: string } }
+        screens: { type: array, items: { $ref: '#/components/schemas/Screen' } }
+        homeScreen: { $ref: '#/components/schemas/Screen' }
+        permissions: { type: array, items: { $ref: '#/components/schemas/Permission' } }
+        status: { $ref: '#/components/schemas/InvitationStatus' }
+        invitedByName: { type: string }
+        sentAt: { type: string, format: date-time, description: When the current code was issued. }
+        expiresAt: { type: string, format: date-time }
+        allowedActions: { type: array, description: 'Any of `resendInvitation` and `revokeInvitation`.', items: { type: string } }
+    IssuedInvitation:
+      allOf:
+        - $ref: '#/components/schemas/Invitation'
+        - type: object
+          required: [code]
+          properties:
+            code: { type: string, example: 7KQ4-M9XD-2HTB }
+    InvitationPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Invitation' } }
+        nextCursor: { $ref: '#/components/schemas/NextCursor' }
+    CreateInvitationInput:
+      type: object
+      required: [email, role, locationIds, screens, homeScreen]
+      properties:
+        email: { $ref: '#/components/schemas/Email' }
+        role: { $ref: '#/components/schemas/Role' }
+        locationIds: { $ref: '#/components/schemas/GrantedLocationIds' }
+        screens: { $ref: '#/components/schemas/GrantedScreens' }
+        homeScreen: { $ref: '#/components/schemas/Screen' }
+        permissions: { $ref: '#/components/schemas/GrantedPermissions' }
+    AcceptInvitationInput:
+      type: object
+      required: [code]
+      properties:
+        code: { $ref: '#/components/schemas/OneTimeCode' }
 
     # Locations
     LocationType: { type: string, enum: [office, clinic, storeroom, other] }
@@ -881,7 +1235,7 @@ components:
         nextCursor: { $ref: '#/components/schemas/NextCursor' }
 
     # Activity
-    EntityType: { type: string, enum: [stock_level, alert, product, category, import, location, organization] }
+    EntityType: { type: string, enum: [stock_level, alert, product, category, import, location, organization, member, invitation] }
     ActivityEntry:
       type: object
       description: |
@@ -896,7 +1250,10 @@ components:
         | `category` | `created`, `updated`, `archived`, `restored` | `name`, `icon` |
         | `location` | `created`, `updated`, `archived`, `restored` | `name`, `type`, `address`, `copiedFrom` (a location's name) |
         | `import` | `committed` | Those of `ImportSummary` |
-        | `organization` | `created` | `name`, `currency`, `timeZone` |
+        | `organization` | `created`, `updated`, `closed` | `name`, `currency`, `timeZone` |
+        | `member` | `joined`, `updated`, `deactivated`, `reactivated` | `displayName`, `role`, `locations` (their names), `screens`, `homeScreen`, `permissions`, `active` |
+        | `member` | `left`, `account_deleted`, `password_changed`, `password_reset`, `signed_out_everywhere` | |
+        | `invitation` | `created`, `resent`, `revoked` | `role`, `locations` (their names), `screens`, `homeScreen`, `permissions`; `entityName` is the address |
       required: [id, at, memberId, memberName, entityType, entityId, entityName, action, locationNames]
       properties:
         id: { type: string, format: uuid }

@@ -40,6 +40,16 @@ func (a Actor) IsOwner() bool {
 	return a.Role == model.RoleOwner
 }
 
+// IsAdmin reports whether the actor is the owner, or a manager who may manage users.
+func (a Actor) IsAdmin() bool {
+	return a.Role != model.RoleStaff && a.HasPermission(model.PermissionManageUsers)
+}
+
+// HasPermission reports whether permission is granted.
+func (a Actor) HasPermission(permission model.Permission) bool {
+	return a.IsOwner() || slices.Contains(a.Permissions, permission)
+}
+
 // HasScreen reports whether screen is granted.
 func (a Actor) HasScreen(screen model.Screen) bool {
 	return a.IsOwner() || slices.Contains(a.Screens, screen)

@@ -20,10 +20,11 @@ const (
 	audiencePublic
 )
 
-// rule is the requirement of one operation. An empty list sets no requirement.
+// rule is the requirement of one operation. An empty field sets no requirement.
 type rule struct {
-	audience audience
-	roles    []model.Role
+	audience   audience
+	roles      []model.Role
+	permission model.Permission
 	// screens is satisfied by any one of its elements.
 	screens []model.Screen
 }
@@ -45,6 +46,8 @@ func Authorize(actor Actor, operationID string) error {
 	case !actor.IsMember():
 		return ErrNoOrganization
 	case len(required.roles) > 0 && !slices.Contains(required.roles, actor.Role):
+		return apperror.ErrForbidden
+	case required.permission != "" && !actor.HasPermission(required.permission):
 		return apperror.ErrForbidden
 	case len(required.screens) > 0 && !slices.ContainsFunc(required.screens, actor.HasScreen):
 		return apperror.ErrForbidden

@@ -5,6 +5,7 @@ import "parwell.app/server/internal/model"
 var (
 	ownerOnly      = []model.Role{model.RoleOwner}
 	ownerOrManager = []model.Role{model.RoleOwner, model.RoleManager}
+	userManagement = rule{roles: ownerOrManager, permission: model.PermissionManageUsers, screens: anyScreen(model.ScreenUsers)}
 )
 
 func anyScreen(screens ...model.Screen) []model.Screen {
@@ -13,20 +14,38 @@ func anyScreen(screens ...model.Screen) []model.Screen {
 
 // rules maps each operationId of the OpenAPI file to its requirement.
 var rules = map[string]rule{
-	"getHealth":    {audience: audiencePublic},
-	"getReadiness": {audience: audiencePublic},
-	"signUp":       {audience: audiencePublic},
-	"signIn":       {audience: audiencePublic},
+	"getHealth":            {audience: audiencePublic},
+	"getReadiness":         {audience: audiencePublic},
+	"signUp":               {audience: audiencePublic},
+	"signIn":               {audience: audiencePublic},
+	"requestPasswordReset": {audience: audiencePublic},
+	"resetPassword":        {audience: audiencePublic},
+	"leaveOrganization":    {audience: audiencePublic},
 
 	"signOut":            {audience: audienceUser},
 	"getMe":              {audience: audienceUser},
 	"createOrganization": {audience: audienceUser},
+	"acceptInvitation":   {audience: audienceUser},
+	"signOutEverywhere":  {audience: audienceUser},
+	"updateProfile":      {audience: audienceUser},
+	"changePassword":     {audience: audienceUser},
+	"deleteAccount":      {audience: audienceUser},
+
+	"listMembers":      userManagement,
+	"getMember":        userManagement,
+	"updateMember":     userManagement,
+	"getGrantOptions":  userManagement,
+	"listInvitations":  userManagement,
+	"createInvitation": userManagement,
+	"resendInvitation": userManagement,
+	"revokeInvitation": userManagement,
 
 	// Every screen's pickers and navigation read these.
 	"listLocations":  {},
 	"listCategories": {},
 	"getBadges":      {},
 
+	"updateOrganization":  {roles: ownerOnly},
 	"createLocation":      {roles: ownerOnly},
 	"updateLocation":      {roles: ownerOnly},
 	"setLocationArchived": {roles: ownerOnly},

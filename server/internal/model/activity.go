@@ -18,6 +18,8 @@ const (
 	EntityImport       EntityType = "import"
 	EntityLocation     EntityType = "location"
 	EntityOrganization EntityType = "organization"
+	EntityMember       EntityType = "member"
+	EntityInvitation   EntityType = "invitation"
 )
 
 // Fields holds an entity's values under their names in the API.
