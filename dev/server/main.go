@@ -15,6 +15,7 @@ import (
 	"github.com/caarlos0/env/v11"
 
 	"parwell.app/server/application"
+	"parwell.app/server/dev/demo"
 	"parwell.app/server/dev/postgres"
 )
 
@@ -51,6 +52,11 @@ func runServer() error {
 	app, err := application.New(ctx, config, application.Dependencies{Logger: logger, Now: time.Now})
 	if err != nil {
 		return err
+	}
+	if settings["SEED_DEMO"] != "false" {
+		if err := demo.Seed(ctx, app, os.Stdout); err != nil {
+			return errors.Join(err, app.Close())
+		}
 	}
 	app.Handler = addMemberRoute(app)
 	return errors.Join(app.Run(ctx), app.Close())

@@ -1,0 +1,97 @@
+// Package demo seeds a dental group with months of history, through the server's use cases.
+package demo
+
+import (
+	"context"
+	"fmt"
+	"io"
+	"math/rand/v2"
+	"time"
+
+	"github.com/google/uuid"
+
+	"parwell.app/server/application"
+	"parwell.app/server/internal/account"
+	"parwell.app/server/internal/authorization"
+	"parwell.app/server/internal/database"
+)
+
+const (
+	password   = "parwell-demo"
+	randomSeed = 20
+)
+
+// seeder holds the state of one seed, which runs in one transaction.
+type seeder struct {
+	db       *database.Database
+	accounts *account.Service
+	// tx is joined by every use case, so setting tx.Now backdates what they write.
+	tx     *database.Transaction
+	random *rand.Rand
+
+	actorsByEmail     map[string]authorization.Actor
+	locationIDsByName map[string]uuid.UUID
+	levelsByLocation  map[string][]*stockLevel
+}
+
+// Seed creates the demo organization unless it exists, and writes the logins to output.
+// An interrupted seed leaves nothing behind, so the next call starts again.
+func Seed(ctx context.Context, app *application.Application, output io.Writer) error {
+	err := database.RunWithoutResult(ctx, app.Database, func(tx *database.Transaction) error {
+		if err := tx.AcquireLock("demo"); err != nil {
+			return err
+		}
+		ownerCount, err := database.CountRows(tx.Table("users").Where("email = ?", ownerEmail))
+		if err != nil || ownerCount > 0 {
+			return err
+		}
+		s := &seeder{
+			db: app.Database, accounts: app.Accounts, tx: tx, random: rand.New(rand.NewPCG(randomSeed, 0)),
+			actorsByEmail:     map[string]authorization.Actor{},
+			locationIDsByName: map[string]uuid.UUID{},
+			levelsByLocation:  map[string][]*stockLevel{},
+		}
+		return s.seedOrganization(database.WithTransaction(ctx, tx))
+	})
+	if err != nil {
+		return fmt.Errorf("seed demo data: %w", err)
+	}
+	_, err = fmt.Fprintf(output, "Demo logins: %s, %s, %s (password: %s)\n", ownerEmail, managerEmail, staffEmail, password)
+	return err
+}
+
+func (s *seeder) seedOrganization(ctx context.Context) error {
+	now := s.tx.Now
+	workdays, err := listWorkdays(now)
+	if err != nil {
+		return err
+	}
+	// Users sign up before the clock goes back, since a backdated session would already have expired.
+	tokensByEmail, err := s.signUpUsers(ctx)
+	if err != nil {
+		return err
+	}
+	s.setClock(workdays[0].Add(openingTime))
+	if err := s.createOrganization(ctx, tokensByEmail); err != nil {
+		return err
+	}
+	if err := s.createCatalog(ctx); err != nil {
+		return err
+	}
+	for index, workday := range workdays[1:] {
+		if err := s.simulateWorkday(ctx, workday, index); err != nil {
+			return err
+		}
+	}
+	return s.recordRecentActivity(ctx, now)
+}
+
+func (s *seeder) setClock(now time.Time) {
+	s.tx.Now = now.UTC()
+}
+
+// advanceClock moves the clock forward by a random duration between half of maxDuration and all of it.
+func (s *seeder) advanceClock(maxDuration time.Duration) {
+	duration := maxDuration/2 + time.Duration(s.random.Int64N(int64(maxDuration/2)))
+	s.setClock(s.tx.Now.Add(duration.Truncate(time.Second)))
+}
