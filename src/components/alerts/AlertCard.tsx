@@ -1,0 +1,125 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import { CategoryTile } from '@/components/catalog/CategoryTile';
+import { formatLevelName, joinDetails } from '@/components/inventory/stockLevelText';
+import { StockBadge, StockMeter } from '@/components/inventory/StockStatus';
+import {
+  Button,
+  Card,
+  Column,
+  createStylesHook,
+  Row,
+  showToast,
+  SwipeRow,
+  Text,
+  useLayout,
+} from '@/components/ui';
+import { radius, spacing } from '@/constants/theme';
+import { useDeviceServices } from '@/context/DeviceServicesContext';
+import { useDismissAlert } from '@/hooks/useAlerts';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useIsGranted } from '@/hooks/useIsGranted';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { getErrorMessage } from '@/services/api/ApiError';
+import type { Alert } from '@/services/api/generated';
+
+const MIN_WIDTH_FOR_ONE_LINE = 1100;
+
+export function AlertCard({ alert }: { alert: Alert }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { formatQuantity, formatTimestamp } = useFormatters();
+  const { haptics } = useDeviceServices();
+  const { hasLargeText } = useLayout();
+  const isOneLine = useWindowDimensions().width >= MIN_WIDTH_FOR_ONE_LINE && !hasLargeText;
+  const isOnline = useIsOnline();
+  const isInventoryGranted = useIsGranted('inventory');
+  const dismissal = useDismissAlert();
+
+  const level = alert.stockLevel;
+  const labelValues = { name: formatLevelName(level), location: level.locationName };
+
+  async function dismissAlert() {
+    try {
+      await dismissal.mutateAsync(alert.id);
+      haptics.notifySuccess();
+      showToast({ message: t('alerts.dismissed') });
+    } catch (error) {
+      haptics.notifyError();
+      showToast({ tone: 'error', message: getErrorMessage(error) });
+    }
+  }
+
+  return (
+    <Card variant="plain">
+      <SwipeRow
+        itemKey={alert.id}
+        disabled={!isOnline || dismissal.isPending}
+        action={{
+          label: t('alerts.dismiss'),
+          icon: 'notifications-off-outline',
+          tone: 'gray',
+          onPress: () => void dismissAlert(),
+        }}
+      >
+        <View style={[styles.body, isOneLine && styles.oneLineBody]}>
+          <Row gap="md" flex={isOneLine ? 1 : undefined}>
+            <CategoryTile categoryId={level.categoryId} />
+            <Column gap="none" flex={1}>
+              <Text variant="bodyStrong">{labelValues.name}</Text>
+              <Text variant="secondary">
+                {joinDetails(level.locationName, formatTimestamp(alert.raisedAt))}
+              </Text>
+            </Column>
+            <StockBadge level={level} />
+          </Row>
+          <Column gap="sm" style={[styles.quantity, isOneLine && styles.oneLineQuantity]}>
+            <Row wrap justify="space-between" align="baseline" gap="xs">
+              <Text variant="label" style={styles.onHand}>
+                {t('alerts.onHand', { quantity: formatQuantity(level.onHand, level.unit) })}
+              </Text>
+              <Text variant="secondary">
+                {t('alerts.threshold', { threshold: level.reorderThreshold })}
+              </Text>
+            </Row>
+            <StockMeter level={level} />
+          </Column>
+          <Row wrap>
+            <Button
+              variant="secondary"
+              isCompact
+              label={t('alerts.dismiss')}
+              accessibilityLabel={t('alerts.dismissLabel', labelValues)}
+              isLoading={dismissal.isPending}
+              disabled={!isOnline}
+              onPress={() => void dismissAlert()}
+              style={styles.button}
+            />
+            {isInventoryGranted && (
+              <Button
+                isCompact
+                label={t('alerts.open')}
+                accessibilityLabel={t('alerts.openLabel', labelValues)}
+                onPress={() =>
+                  router.navigate({ pathname: '/inventory', params: { stockId: level.id } })
+                }
+                style={styles.button}
+              />
+            )}
+          </Row>
+        </View>
+      </SwipeRow>
+    </Card>
+  );
+}
+
+const useStyles = createStylesHook(({ palette }) => ({
+  body: { padding: spacing.lg, gap: spacing.md, backgroundColor: palette.card },
+  oneLineBody: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  quantity: { padding: spacing.md, borderRadius: radius.control, backgroundColor: palette.inset },
+  oneLineQuantity: { width: 264 },
+  onHand: { flexShrink: 1 },
+  button: { flexGrow: 1, minWidth: 108 },
+}));
