@@ -1,4 +1,5 @@
-import { getPage } from '../helpers';
+import { buildLocation } from '../builders';
+import { getPage, getRow } from '../helpers';
 import type { FakeHandlers } from '../types';
 
 export const locationHandlers: FakeHandlers = {
@@ -7,4 +8,15 @@ export const locationHandlers: FakeHandlers = {
       rows.locations.filter((location) => query.includeArchived || !location.archived),
       query,
     ),
+
+  createLocation({ body: { name, type, address = '' } }, rows) {
+    const location = buildLocation({ name, type, address });
+    rows.locations.push(location);
+    return location;
+  },
+
+  updateLocation: ({ path, body }, rows) => Object.assign(getRow(rows.locations, path.id), body),
+
+  setLocationArchived: ({ path, body }, rows) =>
+    Object.assign(getRow(rows.locations, path.id), body),
 };

@@ -1,0 +1,1 @@
+export { EditProductPage as default } from '@/components/catalog/editor/EditProductPage';

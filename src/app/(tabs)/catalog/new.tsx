@@ -1,0 +1,1 @@
+export { NewProductPage as default } from '@/components/catalog/editor/NewProductPage';

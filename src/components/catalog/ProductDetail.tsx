@@ -1,0 +1,28 @@
+import { QueryState, ScrollPane } from '@/components/ui';
+import { useProduct } from '@/hooks/useProducts';
+
+import { ProductSummaryCard } from './ProductSummaryCard';
+import { VariantStockCard } from './VariantStockCard';
+
+export function ProductDetail({ productId }: { productId: string }) {
+  const query = useProduct(productId);
+  return (
+    <QueryState query={query}>
+      {(product) => {
+        const variants = product.variants.filter((variant) => !variant.archived);
+        return (
+          <ScrollPane onRefresh={query.refetch}>
+            <ProductSummaryCard product={product} variants={variants} />
+            {variants.map((variant) => (
+              <VariantStockCard
+                key={variant.id}
+                variant={variant}
+                isOnlyVariant={variants.length === 1}
+              />
+            ))}
+          </ScrollPane>
+        );
+      }}
+    </QueryState>
+  );
+}

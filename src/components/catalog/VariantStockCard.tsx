@@ -1,0 +1,79 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Card, Column, ListRow, Row, StatusBadge, Text } from '@/components/ui';
+import { spacing } from '@/constants/theme';
+import { useSelectedLocation } from '@/context/SelectedLocationContext';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useIsGranted } from '@/hooks/useIsGranted';
+import type { Variant, VariantStockLevel } from '@/services/api/generated';
+
+interface VariantStockCardProps {
+  variant: Variant;
+  /** The product's summary already shows an only variant's SKU and cost. */
+  isOnlyVariant: boolean;
+}
+
+export function VariantStockCard({ variant, isOnlyVariant }: VariantStockCardProps) {
+  const { t } = useTranslation();
+  const { name, sku, unitCost, stockLevels = [] } = variant;
+  const { formatUnitCost } = useFormatters();
+  return (
+    <Card variant="rows" title={isOnlyVariant ? t('catalog.detail.stock') : undefined}>
+      {!isOnlyVariant && (
+        <Row gap="md" style={styles.row}>
+          <Column gap="none" flex={1}>
+            <Text variant="cardTitle" role="heading">
+              {name || sku}
+            </Text>
+            {name ? <Text variant="secondary">{sku}</Text> : null}
+          </Column>
+          <Text variant="bodyStrong" isTabular>
+            {formatUnitCost(unitCost)}
+          </Text>
+        </Row>
+      )}
+      {stockLevels.map((level) => (
+        <StockLevelRow key={level.id} level={level} />
+      ))}
+      {stockLevels.length === 0 && (
+        <Text color="secondary" style={styles.row}>
+          {t('catalog.detail.notStocked')}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+function StockLevelRow({ level }: { level: VariantStockLevel }) {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const { locations } = useSelectedLocation();
+  const isInventoryGranted = useIsGranted('inventory');
+  const { id: stockId, locationId, onHand, reorderThreshold, isLow } = level;
+  const openStockLevel = () => router.navigate({ pathname: '/inventory', params: { stockId } });
+  return (
+    <ListRow
+      title={locations.find(({ id }) => id === locationId)?.name ?? t('common.location.label')}
+      subtitle={
+        reorderThreshold > 0
+          ? t('catalog.detail.threshold', { threshold: reorderThreshold })
+          : t('catalog.detail.noThreshold')
+      }
+      trailing={
+        <>
+          {isLow && onHand > 0 && <StatusBadge label={t('catalog.detail.low')} tone="amber" />}
+          {isLow && onHand === 0 && <StatusBadge label={t('catalog.detail.out')} tone="red" />}
+          <Text variant="figure">{formatNumber(onHand)}</Text>
+        </>
+      }
+      hasChevron={isInventoryGranted}
+      onPress={isInventoryGranted ? openStockLevel : undefined}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+});

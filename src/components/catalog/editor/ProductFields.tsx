@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+
+import { FormTextField } from '@/components/ui';
+
+import { CategoryField } from './CategoryField';
+import { FieldRow } from './FieldRow';
+import { useProductFormContext } from './useProductForm';
+
+export function ProductFields() {
+  const { t } = useTranslation();
+  const { control, setFocus } = useProductFormContext();
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('catalog.fields.name')}
+        placeholder={t('catalog.editor.namePlaceholder')}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('unit')}
+      />
+      <FieldRow minFieldWidth={240}>
+        <CategoryField />
+        <FormTextField
+          control={control}
+          name="unit"
+          label={t('catalog.fields.unit')}
+          hint={t('catalog.editor.unitHint')}
+          autoCapitalize="none"
+          selectTextOnFocus
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => setFocus('variants.0.sku')}
+        />
+      </FieldRow>
+    </>
+  );
+}

@@ -1,0 +1,39 @@
+import type { UseMutationResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { Button, showToast } from '@/components/ui';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import type { ApiError } from '@/services/api/ApiError';
+
+import { useAnnounceSuccess } from './useAnnounceSuccess';
+
+interface RestoreButtonProps {
+  entityName: string;
+  /** Takes the new value of `archived`. */
+  mutation: UseMutationResult<unknown, ApiError, boolean>;
+  variant?: 'primary' | 'text';
+}
+
+export function RestoreButton({ entityName, mutation, variant = 'text' }: RestoreButtonProps) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const announceSuccess = useAnnounceSuccess();
+
+  function restoreEntity() {
+    mutation.mutate(false, {
+      onSuccess: () => announceSuccess(t('catalog.editing.restoredToast', { name: entityName })),
+      onError: ({ message }) => showToast({ tone: 'error', message }),
+    });
+  }
+
+  return (
+    <Button
+      variant={variant}
+      label={t('catalog.editing.restore')}
+      accessibilityLabel={t('catalog.editing.restoreNamed', { name: entityName })}
+      isLoading={mutation.isPending}
+      disabled={!isOnline}
+      onPress={restoreEntity}
+    />
+  );
+}
