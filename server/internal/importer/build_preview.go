@@ -38,7 +38,7 @@ func (p *plan) getEffect(match matchedItem) Effect {
 		return EffectCreate
 	}
 	variant, storedVariant := match.getVariant(), match.product.stored.Variants[match.variantIndex]
-	if match.product.hasNewValues() || variant.Name != storedVariant.Name || !variant.UnitCost.Equal(storedVariant.UnitCost) {
+	if match.product.getValues() != match.product.storedValues || variant.Name != storedVariant.Name || !variant.UnitCost.Equal(storedVariant.UnitCost) {
 		return EffectUpdate
 	}
 	level, isStocked := p.levels[variant.ID]

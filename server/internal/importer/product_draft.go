@@ -46,15 +46,21 @@ type productDraft struct {
 	variants     []model.Variant
 }
 
+// getValues returns the values after the import.
 func (d *productDraft) getValues() productValues {
-	return d.fileValues.fillFrom(d.storedValues)
+	return productValues{
+		name:     chooseText(d.storedValues.name, d.fileValues.name),
+		unit:     chooseText(d.storedValues.unit, d.fileValues.unit),
+		category: chooseText(d.storedValues.category, d.fileValues.category),
+	}
 }
 
-// hasNewValues reports whether the product's own values change. A category matches in any letter case.
-func (d *productDraft) hasNewValues() bool {
-	values := d.getValues()
-	return values.name != d.storedValues.name || values.unit != d.storedValues.unit ||
-		!strings.EqualFold(values.category, d.storedValues.category)
+// chooseText keeps the stored spelling when the file's differs only in letter case.
+func chooseText(storedText, fileText string) string {
+	if fileText == "" || strings.EqualFold(storedText, fileText) {
+		return storedText
+	}
+	return fileText
 }
 
 // acceptsVariant reports whether a new variant fits without changing the product for its siblings.
@@ -73,7 +79,7 @@ func (d *productDraft) buildChange(categories map[string]model.Category) catalog
 	values := d.getValues()
 	product.Name, product.Unit, product.Variants = values.name, cmp.Or(values.unit, defaultUnit), d.variants
 	if d.fileValues.category != "" {
-		product.CategoryID = new(categories[strings.ToLower(values.category)].ID)
+		product.CategoryID = new(categories[strings.ToLower(d.fileValues.category)].ID)
 	}
 	return catalog.ProductChange{Before: d.stored, After: &product}
 }
