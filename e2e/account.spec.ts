@@ -134,6 +134,7 @@ test('signing out revokes the session', async ({ page, owner, openAs }) => {
   const revocation = page.waitForResponse('**/auth/sign-out');
 
   await getButton(page, 'Sign out').click();
+  await page.getByRole('alertdialog').getByRole('button', { name: 'Sign out' }).click();
 
   await expect(page).toHaveURL('/sign-in');
   await revocation;

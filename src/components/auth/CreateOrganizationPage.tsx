@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button, FormChipGroup, FormSelectField, FormTextField } from '@/components/ui';
+import { Button, FormSelectField, FormTextField } from '@/components/ui';
 import { useDeviceServices } from '@/context/DeviceServicesContext';
 import { useSession } from '@/context/SessionContext';
 import { useCreateOrganization } from '@/hooks/useAccount';
@@ -70,7 +70,7 @@ export function CreateOrganizationPage() {
         autoCapitalize="words"
         returnKeyType="done"
       />
-      <FormChipGroup
+      <FormSelectField
         control={form.control}
         name="firstLocation.type"
         label={t('auth.createOrganization.locationType')}
