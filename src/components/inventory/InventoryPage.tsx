@@ -1,6 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import { EmptyState, LocationSwitcher, PagedList, SplitPage } from '@/components/ui';
 import { useSelectedLocation } from '@/context/SelectedLocationContext';
@@ -15,17 +13,11 @@ import { joinDetails } from './stockLevelText';
 import { StockRow } from './StockRow';
 import { useInventoryFilters } from './useInventoryFilters';
 import { useRecordUse } from './useRecordUse';
-
-function openDetail(stockId: string) {
-  Keyboard.dismiss();
-  router.setParams({ stockId });
-}
-
-const closeDetail = () => router.setParams({ stockId: undefined });
+import { useSelectedStock } from './useSelectedStock';
 
 export function InventoryPage() {
   const { t } = useTranslation();
-  const { stockId } = useLocalSearchParams<{ stockId?: string }>();
+  const { stockId, openDetail, closeDetail } = useSelectedStock();
   const { locationId, locations } = useSelectedLocation();
   const filters = useInventoryFilters();
   const list = useStockLevels(filters.values);

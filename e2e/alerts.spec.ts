@@ -1,0 +1,40 @@
+import { expect, test } from './support/fixtures';
+import { swipeLeft } from './support/gestures';
+import { createStockLevel, getButton, getOnHandTile, recordUse } from './support/stock';
+
+const DISMISS_LABEL = 'Dismiss alert for Nitrile gloves at Downtown';
+
+test('Dismiss hides an alert until the next change leaves the item low', async ({
+  page,
+  owner,
+  openAs,
+}) => {
+  const level = await createStockLevel(owner, { onHand: 9, reorderThreshold: 10 });
+  await openAs(owner, '/alerts');
+
+  await getButton(page, DISMISS_LABEL).click();
+  await expect(page.getByRole('heading', { name: 'All clear' })).toBeVisible();
+
+  await recordUse(owner, level, 1);
+  await page.reload();
+  await expect(page.getByText('8 boxes on hand')).toBeVisible();
+});
+
+test('swiping an alert reveals Dismiss', async ({ page, owner, openAs }) => {
+  await createStockLevel(owner, { onHand: 9, reorderThreshold: 10 });
+  await openAs(owner, '/alerts');
+
+  await swipeLeft(page, page.getByText('Nitrile gloves'));
+  await page.locator('[aria-hidden=true]').getByText('Dismiss').click();
+
+  await expect(page.getByRole('heading', { name: 'All clear' })).toBeVisible();
+});
+
+test('an alert opens its stock detail', async ({ page, owner, openAs }) => {
+  await createStockLevel(owner, { onHand: 9, reorderThreshold: 10 });
+  await openAs(owner, '/alerts');
+
+  await getButton(page, 'View stock of Nitrile gloves at Downtown').click();
+
+  await expect(getOnHandTile(page, 9)).toBeVisible();
+});

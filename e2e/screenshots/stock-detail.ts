@@ -1,0 +1,91 @@
+import { randomUUID } from 'node:crypto';
+
+import { expect, test } from '../support/fixtures';
+import { suspendRequests } from '../support/network';
+import {
+  createStockLevel,
+  enterAdjustment,
+  getButton,
+  getDetailPath,
+  recordUse,
+} from '../support/stock';
+
+test('use 1', async ({ page, owner, openAs, saveScreenshot }) => {
+  const level = await createStockLevel(owner, { onHand: 12, reorderThreshold: 10 });
+  await openAs(owner, getDetailPath(level));
+  await getButton(page, 'Use 1').click();
+  await expect(getButton(page, 'Undo Used −1')).toBeVisible();
+  await saveScreenshot('stock-detail-used');
+
+  await getButton(page, 'Undo Used −1').click();
+  await expect(page.getByText('Undo of “Used”')).toBeVisible();
+  await saveScreenshot('stock-detail-undone');
+
+  await recordUse(owner, level, 4);
+  await getButton(page, 'Use 1').click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await saveScreenshot('stock-detail-conflict');
+
+  await page.context().setOffline(true);
+  await expect(getButton(page, 'Use 1')).toBeDisabled();
+  await saveScreenshot('stock-detail-offline');
+});
+
+test('adjust', async ({ page, owner, openAs, saveScreenshot }) => {
+  const level = await createStockLevel(owner, { onHand: 12, reorderThreshold: 10 });
+  await openAs(owner, getDetailPath(level));
+  await enterAdjustment(page, 3);
+  await page.getByRole('radio', { name: 'Used' }).click();
+  await saveScreenshot('adjust');
+
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await saveScreenshot('adjust-dark');
+  await page.emulateMedia({ colorScheme: 'light' });
+
+  await recordUse(owner, level, 10);
+  await getButton(page, 'Remove 3 boxes').click();
+  await expect(page.getByText('Someone else just changed')).toBeVisible();
+  await saveScreenshot('adjust-conflict');
+
+  await getButton(page, 'Remove 3 boxes').click();
+  await expect(page.getByText('Only 2 available')).toBeVisible();
+  await saveScreenshot('adjust-refused');
+
+  await page.getByRole('radio', { name: 'Add' }).click();
+  await page.getByRole('textbox', { name: 'Quantity' }).fill('20');
+  await page.getByRole('radio', { name: 'Other' }).click();
+  await getButton(page, 'Add 20 boxes').click();
+  await expect(page.getByText('says what happened')).toBeVisible();
+  await saveScreenshot('adjust-field-error');
+
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).last().click();
+  await expect(getButton(page, 'Keep editing')).toBeVisible();
+  await saveScreenshot('adjust-discard');
+
+  await getButton(page, 'Keep editing').click();
+  await page.getByRole('textbox', { name: 'Note' }).fill('Found in the back cupboard');
+  await suspendRequests(page, /^POST/);
+  await getButton(page, 'Add 20 boxes').click();
+  await expect(getButton(page, 'Add 20 boxes')).toBeDisabled();
+  await saveScreenshot('adjust-saving');
+});
+
+test('threshold', async ({ page, owner, openAs, saveScreenshot }) => {
+  const level = await createStockLevel(owner, { onHand: 12, reorderThreshold: 10 });
+  await openAs(owner, getDetailPath(level));
+  await getButton(page, 'Edit threshold').click();
+  await page.getByRole('textbox', { name: 'Threshold' }).fill('15');
+  await saveScreenshot('threshold');
+});
+
+test('stock detail failures', async ({ page, owner, openAs, saveScreenshot }) => {
+  const level = await createStockLevel(owner, { onHand: 12, reorderThreshold: 10 });
+  await openAs(owner, getDetailPath({ ...level, id: `${level.locationId}#${randomUUID()}` }));
+  await expect(page.getByText("We couldn't find that")).toBeVisible();
+  await saveScreenshot('stock-detail-not-found');
+
+  await suspendRequests(page, /^GET \/stock/);
+  await page.goto(getDetailPath(level));
+  await expect(page.getByRole('progressbar').last()).toBeVisible();
+  await saveScreenshot('stock-detail-loading');
+});
