@@ -1,0 +1,82 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Banner, Button, Column, FormPage, goBack, IconTile, Text } from '@/components/ui';
+import { spacing } from '@/constants/theme';
+import { useSelectedLocation } from '@/context/SelectedLocationContext';
+import { useIsGranted } from '@/hooks/useIsGranted';
+import type { ImportPreview } from '@/services/api/generated';
+
+import { StepIndicator } from './StepIndicator';
+import { SummaryCard } from './SummaryCard';
+import { useImportHeader } from './useImportHeader';
+
+interface ResultStepProps {
+  preview: ImportPreview;
+  onStartOver: () => void;
+}
+
+export function ResultStep({ preview, onStartOver }: ResultStepProps) {
+  const { t } = useTranslation();
+  const header = useImportHeader();
+  const hasInventory = useIsGranted('inventory');
+  const { locations, selectLocation } = useSelectedLocation();
+  const { fileName, locationId, summary } = preview;
+  const location = locations.find(({ id }) => id === locationId);
+
+  function openInventory() {
+    selectLocation(locationId);
+    // The catalog tab keeps its stack, and should reopen on its list.
+    goBack('/catalog');
+    router.navigate('/inventory');
+  }
+
+  return (
+    <FormPage
+      {...header}
+      footer={
+        <>
+          {hasInventory ? (
+            <Button label={t('imports.result.viewInventory')} onPress={openInventory} />
+          ) : (
+            <Button label={t('imports.result.viewCatalog')} onPress={header.onBack} />
+          )}
+          <Button
+            variant="secondary"
+            label={t('imports.result.importAnother')}
+            onPress={onStartOver}
+          />
+        </>
+      }
+    >
+      <StepIndicator currentStep="result" />
+      <Column align="center" style={styles.outcome}>
+        <IconTile icon="checkmark" size={88} isRound />
+        <Column gap="sm">
+          <Text variant="heading" role="heading" align="center">
+            {t('imports.result.title')}
+          </Text>
+          <Text color="secondary" align="center">
+            {location && summary.totalQuantity > 0
+              ? t('imports.result.stock', {
+                  count: summary.totalQuantity,
+                  fileName,
+                  location: location.name,
+                })
+              : t('imports.result.catalog', { fileName })}
+          </Text>
+        </Column>
+      </Column>
+      <SummaryCard summary={summary} />
+      {summary.invalidRowCount > 0 && (
+        <Banner
+          tone="warning"
+          message={t('imports.result.skipped', { count: summary.invalidRowCount })}
+        />
+      )}
+    </FormPage>
+  );
+}
+
+const styles = StyleSheet.create({ outcome: { paddingVertical: spacing.xl } });
