@@ -34,8 +34,11 @@ type UploadInput struct {
 	LocationID *uuid.UUID
 }
 
-// CreateImport stores a readable file and returns its preview.
+// CreateImport stores a readable file and returns its preview. It also deletes expired uploads.
 func CreateImport(ctx context.Context, db *database.Database, actor authorization.Actor, input UploadInput) (*Preview, error) {
+	if err := DeleteExpiredUploads(ctx, db); err != nil {
+		return nil, err
+	}
 	return database.RunInTransaction(ctx, db, func(tx *database.Transaction) (*Preview, error) {
 		stored := &upload{
 			ID: model.NewID(), OrgID: actor.OrgID, MemberID: actor.MemberID, CreatedAt: tx.Now,

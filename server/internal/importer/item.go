@@ -74,7 +74,7 @@ func (f *parsedFile) parseGroup(rows []spreadsheet.Row, stockPartColumns []int) 
 	}
 	total.rowNumbers = validRowNumbers
 	if invalidRowNumber != 0 {
-		f.rejectItem(total, FieldSKU, fmt.Sprintf("“%s” is also on row %d, which has a problem.", truncateText(total.sku), invalidRowNumber))
+		f.rejectItem(total, FieldSKU, fmt.Sprintf("“%s” is also on row %d. Fix or remove that row first.", truncateText(total.sku), invalidRowNumber))
 		return
 	}
 	f.items = append(f.items, total)

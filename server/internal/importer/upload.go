@@ -40,7 +40,10 @@ func (upload) TableName() string { return "imports" }
 
 // DeleteExpiredUploads removes the files that were uploaded but not committed within uploadLifetime.
 func DeleteExpiredUploads(ctx context.Context, db *database.Database) error {
-	err := db.Query(ctx).Where("committed_at IS NULL AND created_at <= ?", db.Now().Add(-uploadLifetime)).Delete(&upload{}).Error
+	// SKIP LOCKED keeps one request from waiting for another that is deleting the same rows.
+	err := db.Query(ctx).Exec(`DELETE FROM imports WHERE id IN (
+		SELECT id FROM imports WHERE committed_at IS NULL AND created_at <= ? FOR UPDATE SKIP LOCKED)`,
+		db.Now().Add(-uploadLifetime)).Error
 	if err != nil {
 		return fmt.Errorf("delete expired uploads: %w", err)
 	}

@@ -52,7 +52,7 @@ func ParseNumber(cell Cell, separator DecimalSeparator) (decimal.Decimal, error)
 		separator = DecimalPoint
 	}
 	withPoint, isValidWithPoint := parseWithSeparator(cell.Text, DecimalPoint)
-	if isValidWithPoint && !strings.ContainsAny(cell.Text, ".,．，") {
+	if isValidWithPoint && !hasSeparator(cell.Text) {
 		return withPoint, nil
 	}
 	withComma, isValidWithComma := parseWithSeparator(cell.Text, DecimalComma)
@@ -69,7 +69,7 @@ func ParseNumber(cell Cell, separator DecimalSeparator) (decimal.Decimal, error)
 
 // IsAmbiguousNumber reports whether the cell's value depends on the decimal separator.
 func IsAmbiguousNumber(cell Cell) bool {
-	if !strings.ContainsAny(cell.Text, ".,．，") {
+	if !hasSeparator(cell.Text) {
 		return false
 	}
 	_, err := ParseNumber(cell, UnknownSeparator)
@@ -78,6 +78,9 @@ func IsAmbiguousNumber(cell Cell) bool {
 
 // DetectDecimalSeparator returns the only separator with which text is a number, if there is one.
 func DetectDecimalSeparator(text string) DecimalSeparator {
+	if !hasSeparator(text) {
+		return UnknownSeparator
+	}
 	_, isValidWithPoint := parseWithSeparator(text, DecimalPoint)
 	_, isValidWithComma := parseWithSeparator(text, DecimalComma)
 	switch {
@@ -91,7 +94,7 @@ func DetectDecimalSeparator(text string) DecimalSeparator {
 
 // TrimCurrency removes a currency sign or ISO 4217 code before or after an amount.
 func TrimCurrency(cell Cell) Cell {
-	if len(cell.Text) > maxNumberLength {
+	if len(cell.Text) > maxNumberLength || strings.Trim(cell.Text, "0123456789.,") == "" {
 		return cell
 	}
 	parts := amountPattern.FindStringSubmatch(width.Fold.String(cell.Text))
@@ -107,6 +110,10 @@ func TrimCurrency(cell Cell) Cell {
 		cell.Text = "-" + cell.Text
 	}
 	return cell
+}
+
+func hasSeparator(text string) bool {
+	return strings.ContainsAny(text, ".,．，")
 }
 
 func isCurrencyOrEmpty(text string) bool {
