@@ -92,5 +92,6 @@ test('inventory with long names', async ({ page, owner, openAs, isPhone, saveScr
   await getButton(page, 'Adjust').click();
   await page.getByRole('radio', { name: 'Set count' }).click();
   await page.getByRole('textbox', { name: 'Quantity' }).fill('120500');
+  await page.getByRole('textbox', { name: 'Quantity' }).blur();
   await saveScreenshot('adjust-narrow');
 });

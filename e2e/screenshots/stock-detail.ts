@@ -26,6 +26,8 @@ test('use 1', async ({ page, owner, openAs, saveScreenshot }) => {
   await expect(page.getByRole('alert')).toBeVisible();
   await saveScreenshot('stock-detail-conflict');
 
+  await page.reload();
+  await expect(page.getByText('Opening balance')).toBeVisible();
   await page.context().setOffline(true);
   await expect(getButton(page, 'Use 1')).toBeDisabled();
   await saveScreenshot('stock-detail-offline');
@@ -75,6 +77,7 @@ test('threshold', async ({ page, owner, openAs, saveScreenshot }) => {
   await openAs(owner, getDetailPath(level));
   await getButton(page, 'Edit threshold').click();
   await page.getByRole('textbox', { name: 'Threshold' }).fill('15');
+  await page.getByRole('textbox', { name: 'Threshold' }).blur();
   await saveScreenshot('threshold');
 });
 

@@ -25,6 +25,7 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { getErrorMessage } from '@/services/api/ApiError';
 import type { Alert } from '@/services/api/generated';
 
+const MIN_WIDTH_WITH_TILE = 360;
 const MIN_WIDTH_FOR_ONE_LINE = 1100;
 
 export function AlertCard({ alert }: { alert: Alert }) {
@@ -33,7 +34,8 @@ export function AlertCard({ alert }: { alert: Alert }) {
   const { formatQuantity, formatTimestamp } = useFormatters();
   const { haptics } = useDeviceServices();
   const { hasLargeText } = useLayout();
-  const isOneLine = useWindowDimensions().width >= MIN_WIDTH_FOR_ONE_LINE && !hasLargeText;
+  const { width } = useWindowDimensions();
+  const isOneLine = width >= MIN_WIDTH_FOR_ONE_LINE && !hasLargeText;
   const isOnline = useIsOnline();
   const isInventoryGranted = useIsGranted('inventory');
   const dismissal = useDismissAlert();
@@ -66,7 +68,7 @@ export function AlertCard({ alert }: { alert: Alert }) {
       >
         <View style={[styles.body, isOneLine && styles.oneLineBody]}>
           <Row gap="md" flex={isOneLine ? 1 : undefined}>
-            <CategoryTile categoryId={level.categoryId} />
+            {width >= MIN_WIDTH_WITH_TILE && <CategoryTile categoryId={level.categoryId} />}
             <Column gap="none" flex={1}>
               <Text variant="bodyStrong">{labelValues.name}</Text>
               <Text variant="secondary">

@@ -91,7 +91,7 @@ export function AdjustSheet({
   return (
     <Sheet
       title={t('inventory.adjust.title')}
-      subtitle={joinDetails(formatLevelName(level), level.locationName)}
+      subtitle={joinDetails(level.locationName, formatLevelName(level))}
       onClose={onClose}
       isDirty={formState.isDirty}
       isBusy={formState.isSubmitting}

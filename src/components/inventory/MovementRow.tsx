@@ -14,7 +14,7 @@ export function MovementRow({ movement }: { movement: StockMovement }) {
   const isOnline = useIsOnline();
   const { undoAdjustment, isUndoing } = useAdjustmentUndo();
 
-  const reason = t(`inventory.reasons.${movement.reason}`);
+  const reason = t(`inventory.reasons.${movement.reason}`, { source: movement.sourceLabel });
   const title = movement.isReversal ? t('inventory.history.reversal', { reason }) : reason;
   const quantity = formatSignedNumber(movement.quantity);
   const importFileName = movement.sourceType === 'import' ? movement.sourceLabel : undefined;

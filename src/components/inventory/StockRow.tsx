@@ -8,7 +8,7 @@ import { spacing } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { StockLevel } from '@/services/api/generated';
 
-import { formatLevelName } from './stockLevelText';
+import { formatLevelName, joinDetails } from './stockLevelText';
 import { getStockStatus, StockBadge, StockMeter } from './StockStatus';
 
 const MIN_WIDTH_WITH_TILE = 360;
@@ -98,7 +98,7 @@ export const StockRow = memo(function StockRow({
                 {` · ${level.sku}`}
               </>
             ) : (
-              `${level.sku} · ${level.unit}`
+              joinDetails(level.sku, isBadgeUnderName ? undefined : level.unit)
             )}
           </Text>
         </Row>

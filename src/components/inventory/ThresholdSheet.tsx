@@ -52,7 +52,7 @@ export function ThresholdSheet({
   return (
     <Sheet
       title={t('inventory.detail.editThreshold')}
-      subtitle={joinDetails(formatLevelName(level), level.locationName)}
+      subtitle={joinDetails(level.locationName, formatLevelName(level))}
       onClose={onClose}
       isDirty={isDirty}
       isBusy={isSubmitting}
