@@ -39,7 +39,7 @@ test('filters by entity type', async ({ page }) => {
 });
 
 test('filters by days picked in the calendar', async ({ page }) => {
-  await page.clock.setFixedTime('2020-03-20T18:00:00Z');
+  await page.clock.setSystemTime('2020-03-20T18:00:00Z');
   await page.getByRole('button', { name: 'Date: Any date' }).click();
   await page.getByTestId('react-native-paper-dates-day-2020-2-9').click();
   await page.getByTestId('react-native-paper-dates-day-2020-2-12').click();

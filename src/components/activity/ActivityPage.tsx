@@ -17,9 +17,9 @@ import { useSelectedLocation } from '@/context/SelectedLocationContext';
 import { useMember } from '@/context/SessionContext';
 import { useActivityEntries, useActivityMembers } from '@/hooks/useActivity';
 import type { EntityType } from '@/services/api/generated';
-import { zEntityType } from '@/services/api/generated/zod.gen';
 
 import { ActivityRow } from './ActivityRow';
+import { describedEntityTypes } from './describeEntry';
 import { formatDayTitle } from './formatDayTitle';
 
 interface FilterState {
@@ -77,7 +77,7 @@ export function ActivityPage() {
         <SelectChip
           label={t('activity.filters.type')}
           allLabel={t('activity.filters.allTypes')}
-          options={zEntityType.options.map((value) => ({
+          options={describedEntityTypes.map((value) => ({
             value,
             label: t(`activity.entityTypes.${value}`),
           }))}

@@ -9,7 +9,7 @@ import { describeProduct } from './describers/describeProduct';
 import type { Describer, DescriberContext } from './describers/describer';
 import { describeStockLevel } from './describers/describeStockLevel';
 
-const describers: Record<EntityType, Describer> = {
+const describers = {
   stock_level: describeStockLevel,
   alert: describeAlert,
   product: describeProduct,
@@ -17,12 +17,14 @@ const describers: Record<EntityType, Describer> = {
   import: describeImport,
   location: describeLocation,
   organization: describeOrganization,
-};
+} satisfies Partial<Record<EntityType, Describer>>;
 
-/** Turns an entry into text. An entity type or action from a newer server gets a generic sentence. */
+export const describedEntityTypes = Object.keys(describers) as (keyof typeof describers)[];
+
+/** Turns an entry into text. An unknown entity type or action gets a generic sentence. */
 export function describeEntry(entry: ActivityEntry, context: DescriberContext) {
-  const describer: Describer | undefined = describers[entry.entityType];
-  const description = describer?.(entry, context);
+  const describersByType: Partial<Record<EntityType, Describer>> = describers;
+  const description = describersByType[entry.entityType]?.(entry, context);
   return {
     icon: description?.icon ?? 'create-outline',
     tone: description?.tone ?? 'gray',

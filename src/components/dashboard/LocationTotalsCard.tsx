@@ -111,6 +111,6 @@ const useStyles = createStylesHook(({ palette }) => ({
   header: { minHeight: 0, backgroundColor: palette.inset },
   location: { flex: 1 },
   units: { minWidth: 64, alignItems: 'flex-end' },
-  value: { minWidth: 104, alignItems: 'flex-end' },
+  value: { minWidth: 116, alignItems: 'flex-end' },
   status: { width: 116, alignItems: 'flex-end' },
 }));

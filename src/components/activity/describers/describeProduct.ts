@@ -19,6 +19,7 @@ const snapshotShape = {
   name: z.string(),
   unit: z.string(),
   category: z.string().nullable(),
+  defaultVendor: z.string().nullable(),
   variants: z.array(variantSchema),
 };
 
@@ -66,6 +67,12 @@ export const describeProduct: Describer = (entry, context) => {
       describeRename(t, before, after),
       describeChange(t, t('activity.fields.category'), before?.category, after?.category),
       describeChange(t, t('activity.fields.unit'), before?.unit, after?.unit),
+      describeChange(
+        t,
+        t('activity.fields.defaultVendor'),
+        before?.defaultVendor,
+        after?.defaultVendor,
+      ),
       ...variantDetails,
     ],
   };
