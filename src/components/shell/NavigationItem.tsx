@@ -77,6 +77,7 @@ export function NavigationItem({
             color={color}
             weight={weight}
             numberOfLines={1}
+            adjustsFontSizeToFit
             maxFontSizeMultiplier={1.1}
             style={styles.shortLabel}
           >

@@ -28,7 +28,7 @@ export function Avatar({ name, tone = 'blue', size = 36 }: AvatarProps) {
       color={colors.accent}
       maxFontSizeMultiplier={1}
       style={{ backgroundColor: colors.soft }}
-      labelStyle={{ fontFamily: fontFamilies.semibold, fontSize: size * 0.36 }}
+      labelStyle={{ fontFamily: fontFamilies.semibold, fontSize: size * 0.36, lineHeight: size }}
     />
   );
 }

@@ -35,7 +35,9 @@ export function ListRow({
 }: ListRowProps) {
   const styles = useStyles();
   const { hasLargeText } = useLayout();
-  const trailingGroup = trailing ? <View style={styles.trailing}>{trailing}</View> : null;
+  const trailingGroup = trailing ? (
+    <View style={[styles.trailing, hasLargeText && styles.stacked]}>{trailing}</View>
+  ) : null;
   const content = (
     <>
       {leading}
@@ -80,5 +82,6 @@ const useStyles = createStylesHook(({ palette, section }) => ({
   },
   selected: { backgroundColor: section.tint },
   texts: { flex: 1 },
+  stacked: { flexWrap: 'wrap', marginTop: spacing.xs },
   trailing: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
 }));
