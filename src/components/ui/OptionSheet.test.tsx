@@ -20,9 +20,10 @@ function renderOptions(optionCount: number) {
   );
 }
 
-it('has no search for a short list', () => {
+it('has no search for a short list', async () => {
   renderOptions(8);
 
+  expect(await screen.findAllByRole('radio')).toHaveLength(8);
   expect(screen.queryByLabelText('Search')).toBeNull();
 });
 

@@ -35,6 +35,7 @@ export function QuantityStepper({
   const { t } = useTranslation();
   const styles = useStyles();
   const [isCleared, setIsCleared] = useState(false);
+  const [isFocused, setIsFocused] = useState(false);
   const isLarge = size === 'large';
   const text = isCleared && value === 0 ? '' : String(value);
 
@@ -69,7 +70,11 @@ export function QuantityStepper({
         aria-label={label}
         value={text}
         onChangeText={handleChangeText}
-        onBlur={() => setIsCleared(false)}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => {
+          setIsFocused(false);
+          setIsCleared(false);
+        }}
         readOnly={disabled}
         inputMode="numeric"
         maxLength={String(Math.max(max, MAX_QUANTITY)).length}
@@ -77,6 +82,7 @@ export function QuantityStepper({
         maxFontSizeMultiplier={isLarge ? 1 : 1.2}
         style={[
           styles.input,
+          isFocused && styles.focused,
           isLarge && styles.largeInput,
           isLarge && text.length > MAX_DIGITS_AT_FULL_SIZE && styles.longInput,
         ]}
@@ -86,7 +92,7 @@ export function QuantityStepper({
   );
 }
 
-const useStyles = createStylesHook(({ palette }) => ({
+const useStyles = createStylesHook(({ palette, section }) => ({
   stepper: { flexDirection: 'row', alignItems: 'center' },
   largeStepper: { justifyContent: 'center', gap: spacing.xs },
   compactStepper: {
@@ -120,7 +126,11 @@ const useStyles = createStylesHook(({ palette }) => ({
     fontSize: 15,
     fontVariant: ['tabular-nums'],
     color: palette.text,
+    borderRadius: radius.control,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
   },
+  focused: { backgroundColor: section.tint },
   largeInput: { width: 140, height: 64, fontFamily: fontFamilies.bold, fontSize: 48 },
   longInput: { fontSize: 32 },
 }));
