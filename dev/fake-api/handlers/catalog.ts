@@ -63,8 +63,9 @@ export const catalogHandlers: FakeHandlers = {
   },
 
   updateProduct({ path, body }, rows) {
-    const stored = getRow(rows.products, path.id);
-    return Object.assign(stored, buildSavedProduct(body, stored));
+    const saved = buildSavedProduct(body, getRow(rows.products, path.id));
+    rows.products = rows.products.map((product) => (product.id === saved.id ? saved : product));
+    return saved;
   },
 
   setProductArchived: ({ path, body }, rows) => Object.assign(getRow(rows.products, path.id), body),

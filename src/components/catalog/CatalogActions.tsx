@@ -14,7 +14,7 @@ export function CatalogActions() {
       {canEditCategories && (
         <HeaderAction
           variant="headerTonal"
-          icon="albums-outline"
+          icon="folder-open-outline"
           label={t('catalog.categories.title')}
           onPress={() => router.push('/catalog/categories')}
         />
@@ -22,7 +22,7 @@ export function CatalogActions() {
       {canImport && (
         <HeaderAction
           variant="headerTonal"
-          icon="document-attach-outline"
+          icon="cloud-upload-outline"
           label={t('catalog.actions.import')}
           onPress={() => router.push('/catalog/import')}
         />

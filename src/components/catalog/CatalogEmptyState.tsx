@@ -66,7 +66,7 @@ export function CatalogEmptyState({
   const emptyFilter = archived ? 'archived' : 'category';
   return (
     <EmptyState
-      icon={archived ? 'archive-outline' : 'albums-outline'}
+      icon={archived ? 'archive-outline' : 'folder-open-outline'}
       title={t(`catalog.empty.${emptyFilter}.title`)}
       message={t(`catalog.empty.${emptyFilter}.message`)}
     >

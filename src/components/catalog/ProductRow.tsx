@@ -66,7 +66,7 @@ function VariantLine({ variant: { name, sku, unitCost } }: { variant: Variant })
   const { formatUnitCost } = useFormatters();
   return (
     <Row align="flex-start">
-      <Text variant="secondary" color="muted" style={styles.variantName}>
+      <Text variant="secondary" color="muted" numberOfLines={2} style={styles.variantName}>
         {name ? <Text variant="label">{`${name} · `}</Text> : null}
         {sku}
       </Text>

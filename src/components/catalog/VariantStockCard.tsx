@@ -1,8 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { Card, Column, ListRow, Row, StatusBadge, Text } from '@/components/ui';
+import { Card, Column, createStylesHook, ListRow, Row, StatusBadge, Text } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useSelectedLocation } from '@/context/SelectedLocationContext';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -17,17 +16,22 @@ interface VariantStockCardProps {
 
 export function VariantStockCard({ variant, isOnlyVariant }: VariantStockCardProps) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { name, sku, unitCost, stockLevels = [] } = variant;
   const { formatUnitCost } = useFormatters();
   return (
     <Card variant="rows" title={isOnlyVariant ? t('catalog.detail.stock') : undefined}>
       {!isOnlyVariant && (
-        <Row gap="md" style={styles.row}>
+        <Row gap="md" style={[styles.row, styles.header]}>
           <Column gap="none" flex={1}>
             <Text variant="cardTitle" role="heading">
               {name || sku}
             </Text>
-            {name ? <Text variant="secondary">{sku}</Text> : null}
+            {name ? (
+              <Text variant="secondary" color="muted">
+                {sku}
+              </Text>
+            ) : null}
           </Column>
           <Text variant="bodyStrong" isTabular>
             {formatUnitCost(unitCost)}
@@ -62,11 +66,11 @@ function StockLevelRow({ level }: { level: VariantStockLevel }) {
           : t('catalog.detail.noThreshold')
       }
       trailing={
-        <>
+        <Column gap="none" align="flex-end">
+          <Text variant="figure">{formatNumber(onHand)}</Text>
           {isLow && onHand > 0 && <StatusBadge label={t('catalog.detail.low')} tone="amber" />}
           {isLow && onHand === 0 && <StatusBadge label={t('catalog.detail.out')} tone="red" />}
-          <Text variant="figure">{formatNumber(onHand)}</Text>
-        </>
+        </Column>
       }
       hasChevron={isInventoryGranted}
       onPress={isInventoryGranted ? openStockLevel : undefined}
@@ -74,6 +78,7 @@ function StockLevelRow({ level }: { level: VariantStockLevel }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook(({ section }) => ({
   row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-});
+  header: { backgroundColor: section.tint },
+}));

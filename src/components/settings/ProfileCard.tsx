@@ -14,7 +14,7 @@ export function ProfileCard() {
           <Text variant="heading" role="heading">
             {displayName}
           </Text>
-          <Text color="secondary">{email}</Text>
+          <Text variant="secondary">{email}</Text>
           <Row>
             <StatusBadge label={t(`common.roles.${role}`)} tone="blue" />
           </Row>

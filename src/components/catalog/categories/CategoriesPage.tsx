@@ -47,7 +47,7 @@ export function CategoriesPage() {
         {(categories) =>
           categories.length === 0 ? (
             <EmptyState
-              icon="albums-outline"
+              icon="folder-open-outline"
               title={t('catalog.categories.empty.title')}
               message={t('catalog.categories.empty.message')}
             >

@@ -140,7 +140,7 @@ describe('new product', () => {
   it('disables saving while offline', async () => {
     const { setOnline } = await renderFilledForm();
 
-    setOnline(false);
+    await setOnline(false);
 
     expect(await screen.findByText(/Reconnect to make changes/)).toBeOnTheScreen();
     expect(getButton('Add product')).toBeDisabled();
