@@ -7,7 +7,7 @@ import type { ImportColumn, ImportColumnMapping, ImportField } from '@/services/
 import { IMPORTED_FIELDS } from './fields';
 
 const MAX_COLUMNS_WITHOUT_COLLAPSING = 10;
-const FIELD_OPTIONS = [...IMPORTED_FIELDS, 'ignored'] as const;
+const FIELD_OPTIONS = ['ignored', ...IMPORTED_FIELDS] as const;
 
 interface ColumnsCardProps {
   columns: ImportColumn[];

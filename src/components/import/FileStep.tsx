@@ -92,6 +92,8 @@ export function FileStep({ onUploaded }: { onUploaded: (upload: ImportUpload) =>
         <UploadPanel
           uploadingFileName={mutation.isPending ? mutation.variables.document.name : undefined}
           uploadedFraction={uploadedFraction}
+          disabled={mutation.isPending || !isOnline}
+          onPress={() => void chooseFile()}
         />
         <LocationField
           value={locationId}

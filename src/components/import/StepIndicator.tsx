@@ -40,7 +40,7 @@ export function StepIndicator({ currentStep }: { currentStep: (typeof STEPS)[num
                 </Text>
               )}
             </View>
-            <Text variant="label" color={isCurrent ? 'text' : 'secondary'}>
+            <Text variant="label" color={isCurrent ? 'text' : 'secondary'} style={styles.label}>
               {t(`imports.steps.${step}`)}
             </Text>
           </Fragment>
@@ -52,6 +52,7 @@ export function StepIndicator({ currentStep }: { currentStep: (typeof STEPS)[num
 
 const useStyles = createStylesHook(({ palette, section }) => ({
   steps: { width: '100%', maxWidth: 520, alignSelf: 'center', paddingVertical: spacing.xs },
+  label: { flexShrink: 1 },
   line: { flex: 1, height: 2, backgroundColor: palette.border },
   activeLine: { backgroundColor: section.bright },
   marker: {

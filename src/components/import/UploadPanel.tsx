@@ -1,21 +1,24 @@
 import { useTranslation } from 'react-i18next';
 
-import { Column, createStylesHook, IconTile, Meter, Text } from '@/components/ui';
+import { Column, createStylesHook, IconTile, Meter, Text, Touchable } from '@/components/ui';
 import { radius, spacing } from '@/constants/theme';
 
 interface UploadPanelProps {
   /** Undefined until a file is being uploaded. */
   uploadingFileName: string | undefined;
   uploadedFraction: number;
+  disabled: boolean;
+  onPress: () => void;
 }
 
-export function UploadPanel({ uploadingFileName, uploadedFraction }: UploadPanelProps) {
+export function UploadPanel(props: UploadPanelProps) {
+  const { uploadingFileName, uploadedFraction, disabled, onPress } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   const isUploading = uploadingFileName !== undefined;
   const percent = Math.floor(uploadedFraction * 100);
   return (
-    <Column gap="md" align="center" justify="center" style={styles.panel}>
+    <Touchable disabled={disabled} onPress={onPress} style={styles.panel}>
       <IconTile
         icon={isUploading ? 'cloud-upload-outline' : 'document-text-outline'}
         size={56}
@@ -41,13 +44,16 @@ export function UploadPanel({ uploadingFileName, uploadedFraction }: UploadPanel
           </Text>
         </Column>
       )}
-    </Column>
+    </Touchable>
   );
 }
 
 const useStyles = createStylesHook(({ section }) => ({
   panel: {
-    minHeight: 196,
+    minHeight: 184,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.md,
     padding: spacing.lg,
     borderRadius: radius.control,
     backgroundColor: section.tint,
