@@ -30,7 +30,9 @@ func Fold(text string) string {
 // BuildSortKey returns text whose byte order ignores case and accents and puts "Size 9" before "Size 10".
 func BuildSortKey(text string) string {
 	return digitRunPattern.ReplaceAllStringFunc(Fold(text), func(digits string) string {
-		return fmt.Sprintf("%02d%s", len(digits), digits)
+		// The length prefix makes a number with more significant digits sort later.
+		significantDigits := strings.TrimLeft(digits, "0")
+		return fmt.Sprintf("%03d%s", len(significantDigits), significantDigits)
 	})
 }
 
