@@ -1,0 +1,56 @@
+package demo
+
+import (
+	"io"
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"parwell.app/server/internal/account"
+	"parwell.app/server/internal/database"
+	"parwell.app/server/internal/testfixture"
+)
+
+// The subtests share one seed, which takes seconds.
+func TestSeed(t *testing.T) {
+	f := testfixture.New(t)
+	require.NoError(t, Seed(f.Ctx, f.App, io.Discard))
+	countRows := func(t *testing.T, table, condition string, arguments ...any) int {
+		rowCount, err := database.CountRows(f.DB.Query(f.Ctx).Table(table).Where(condition, arguments...))
+		require.NoError(t, err)
+		return rowCount
+	}
+
+	t.Run("each printed login signs in", func(t *testing.T) {
+		for _, email := range []string{ownerEmail, managerEmail, staffEmail} {
+			_, err := f.App.Accounts.SignIn(f.Ctx, account.Credentials{Email: email, Password: password})
+			assert.NoError(t, err, email)
+		}
+	})
+
+	t.Run("a few items are low or out", func(t *testing.T) {
+		assert.InDelta(t, 12, countRows(t, "alerts", "state = 'active'"), 6)
+		assert.Positive(t, countRows(t, "stock_levels", "on_hand = 0"))
+	})
+
+	t.Run("the history ends just before now", func(t *testing.T) {
+		assert.Positive(t, countRows(t, "stock_movements", "at > ?", f.Clock.Now().Add(-15*time.Minute)))
+		assert.Zero(t, countRows(t, "stock_movements", "at > ?", f.Clock.Now()))
+	})
+
+	t.Run("the movements of each level are in chronological order", func(t *testing.T) {
+		assert.Zero(t, countRows(t,
+			"stock_movements earlier JOIN stock_movements later USING (variant_id, location_id)",
+			"earlier.sequence_number < later.sequence_number AND earlier.at >= later.at"))
+	})
+
+	t.Run("a second seed changes nothing", func(t *testing.T) {
+		movementCount := f.CountRows("stock_movements")
+
+		require.NoError(t, Seed(f.Ctx, f.App, io.Discard))
+
+		assert.Equal(t, movementCount, f.CountRows("stock_movements"))
+	})
+}
