@@ -311,7 +311,7 @@ paths:
     parameters: [{ $ref: '#/components/parameters/ResourceId' }]
     put:
       operationId: setLocationArchived
-      summary: Archive or restore a location. One that holds stock, or the last active one, gives 409.
+      summary: Archive or restore a location. One with stock or open documents, or the last active one, gives 409.
       requestBody: { $ref: '#/components/requestBodies/Archived' }
       responses:
         '200': { $ref: '#/components/responses/Location' }
@@ -631,6 +631,560 @@ paths:
         '200': { $ref: '#/components/responses/ImportPreview' }
         default: { $ref: '#/components/responses/Error' }
 
+  /variants:
+    get:
+      operationId: listVariants
+      summary: List active variants by name, for pickers.
+      parameters:
+        - $ref: '#/components/parameters/Search'
+        - { name: variantId, in: query, description: Only this variant., schema: { type: string, format: uuid } }
+        - { name: vendorId, in: query, description: Adds this vendor's items and the last price paid. Needs the Vendors or Purchase orders screen., schema: { type: string, format: uuid } }
+        - { name: locationId, in: query, description: Adds the quantity there. Another member's location needs the Transfers screen., schema: { type: string, format: uuid } }
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of variants.
+          content: { application/json: { schema: { $ref: '#/components/schemas/VariantOptionPage' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /stock/{id}/incoming:
+    parameters: [{ $ref: '#/components/parameters/StockLevelId' }]
+    get:
+      operationId: getIncomingStock
+      summary: Get the quantity on its way to a stock level.
+      responses:
+        '200':
+          description: The quantities.
+          content: { application/json: { schema: { $ref: '#/components/schemas/IncomingStock' } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  /vendors:
+    get:
+      operationId: listVendors
+      summary: List vendors by name.
+      parameters:
+        - $ref: '#/components/parameters/Search'
+        - { name: archived, in: query, description: List archived vendors in place of active ones., schema: { type: boolean } }
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of vendors.
+          content: { application/json: { schema: { $ref: '#/components/schemas/VendorPage' } } }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createVendor
+      summary: Add a vendor.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/VendorInput' } } }
+      responses:
+        '201':
+          description: The vendor.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Vendor' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /vendors/names:
+    get:
+      operationId: listVendorNames
+      summary: List the names of active vendors, for pickers.
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of names.
+          content: { application/json: { schema: { $ref: '#/components/schemas/VendorNamePage' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /vendors/{id}:
+    parameters: [{ $ref: '#/components/parameters/ResourceId' }]
+    get:
+      operationId: getVendor
+      summary: Get a vendor.
+      responses:
+        '200':
+          description: The vendor.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Vendor' } } }
+        default: { $ref: '#/components/responses/Error' }
+    put:
+      operationId: updateVendor
+      summary: Replace a vendor's details.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/VendorInput' } } }
+      responses:
+        '200':
+          description: The vendor.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Vendor' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /vendors/{id}/archived:
+    parameters: [{ $ref: '#/components/parameters/ResourceId' }]
+    put:
+      operationId: setVendorArchived
+      summary: Archive or restore a vendor. Its open orders can still be completed.
+      requestBody: { $ref: '#/components/requestBodies/Archived' }
+      responses:
+        '200':
+          description: The vendor.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Vendor' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /vendors/{id}/orders:
+    parameters: [{ $ref: '#/components/parameters/ResourceId' }]
+    get:
+      operationId: listVendorOrders
+      summary: List the vendor's orders for the member's locations, newest first.
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of orders.
+          content: { application/json: { schema: { $ref: '#/components/schemas/PurchaseOrderPage' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /vendors/{id}/items:
+    parameters: [{ $ref: '#/components/parameters/ResourceId' }]
+    get:
+      operationId: listVendorCatalog
+      summary: List the vendor's items, and the variants whose default vendor it is, by name.
+      parameters:
+        - $ref: '#/components/parameters/Search'
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of catalog entries.
+          content: { application/json: { schema: { $ref: '#/components/schemas/VendorCatalogPage' } } }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createVendorItem
+      summary: Record the vendor's item number, pack size and price for a variant.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/VendorItemInput' } } }
+      responses:
+        '201':
+          description: The vendor item.
+          content: { application/json: { schema: { $ref: '#/components/schemas/VendorItem' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /vendor-items/{id}:
+    parameters: [{ $ref: '#/components/parameters/ResourceId' }]
+    put:
+      operationId: updateVendorItem
+      summary: Replace a vendor item. Existing orders keep their prices.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/VendorItemInput' } } }
+      responses:
+        '200':
+          description: The vendor item.
+          content: { application/json: { schema: { $ref: '#/components/schemas/VendorItem' } } }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: deleteVendorItem
+      summary: Remove a vendor item.
+      responses:
+        '204': { description: The item is removed. }
+        default: { $ref: '#/components/responses/Error' }
+
+  /po:
+    get:
+      operationId: listPurchaseOrders
+      summary: List orders for the member's locations, newest first.
+      parameters:
+        - $ref: '#/components/parameters/LocationFilter'
+        - { name: status, in: query, description: Any of these., schema: { type: array, maxItems: 20, items: { $ref: '#/components/schemas/OrderStatus' } } }
+        - { name: overdue, in: query, schema: { type: boolean } }
+        - { name: search, in: query, description: Part of a reference number or vendor name., schema: { type: string, maxLength: 200 } }
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of orders.
+          content: { application/json: { schema: { $ref: '#/components/schemas/PurchaseOrderPage' } } }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createPurchaseOrder
+      summary: Create a draft, which takes the next reference number.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/PurchaseOrderInput' } } }
+      responses:
+        '201':
+          description: The order.
+          content: { application/json: { schema: { $ref: '#/components/schemas/PurchaseOrder' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /po/summary:
+    get:
+      operationId: getOrderSummary
+      summary: Count the open orders of the member's locations.
+      parameters:
+        - $ref: '#/components/parameters/LocationFilter'
+      responses:
+        '200':
+          description: The counts.
+          content: { application/json: { schema: { $ref: '#/components/schemas/OrderSummary' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /po/draft-lines:
+    post:
+      operationId: addToDraftOrder
+      summary: Add a variant to the member's own draft for a vendor and location, creating the draft if needed.
+      description: Without `vendorId`, the product's default vendor or its only vendor is used. Otherwise the code is `vendor_required`.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/AddToDraftInput' } } }
+      responses:
+        '200':
+          description: The order.
+          content: { application/json: { schema: { $ref: '#/components/schemas/PurchaseOrder' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /po/{id}:
+    parameters: [{ $ref: '#/components/parameters/ResourceId' }]
+    get:
+      operationId: getPurchaseOrder
+      summary: Get an order.
+      responses:
+        '200':
+          description: The order.
+          content: { application/json: { schema: { $ref: '#/components/schemas/PurchaseOrder' } } }
+        default: { $ref: '#/components/responses/Error' }
+    put:
+      operationId: updatePurchaseOrder
+      summary: Replace a draft.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/PurchaseOrderInput' } } }
+      responses:
+        '200':
+          description: The order.
+          content: { application/json: { schema: { $ref: '#/components/schemas/PurchaseOrder' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /po/{id}/submit:
+    parameters: [{ $ref: '#/components/parameters/ResourceId' }]
+    post:
+      operationId: submitPurchaseOrder
+      summary: Submit a draft for approval.
+      requestBody:
+        content: { application/json: { schema: { $ref: '#/components/schemas/VersionInput' } } }
+      responses:
+        '200':
+          description: The order.
+          content: { application/json: { schema: { $ref: '#/components/schemas/PurchaseOrder' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /po/{id}/approve:
+    parameters: [{ $ref: '#/components/parameters/ResourceId' }]
+    post:
+      operationId: approvePurchaseOrder
+      summary: Approve a submitted order, as the owner or as a manager who did not create it.
+      requestBody:
+        content: { application/json: { schema: { $ref: '#/components/schemas/VersionInput' } } }
+      responses:
+        '200':
+          description: The order.
+          content: { application/json: { schema: { $ref: '#/components/schemas/PurchaseOrder' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /po/{id}/reject:
+    parameters: [{ $ref: '#/components/parameters/ResourceId' }]
+    post:
+      operationId: rejectPurchaseOrder
+      summary: Reject a submitted order.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/RejectInput' } } }
+      responses:
+        '200':
+          description: The order.
+          content: { application/json: { schema: { $ref: '#/components/schemas/PurchaseOrder' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /po/{id}/send:
+    parameters: [{ $ref: '#/components/parameters/ResourceId' }]
+    post:
+      operationId: sendPurchaseOrder
+      summary: Mark an approved order as sent, and optionally email its PDF to the vendor.
+      requestBody:
+        content: { application/json: { schema: { $ref: '#/components/schemas/SendOrderInput' } } }
+      responses:
+        '200':
+          description: The order.
+          content: { application/json: { schema: { $ref: '#/components/schemas/PurchaseOrder' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /po/{id}/cancel:
+    parameters: [{ $ref: '#/components/parameters/ResourceId' }]
+    post:
+      operationId: cancelPurchaseOrder
+      summary: Cancel an order that has not been sent.
+      requestBody:
+        content: { application/json: { schema: { $ref: '#/components/schemas/VersionInput' } } }
+      responses:
+        '200':
+          description: The order.
+          content: { application/json: { schema: { $ref: '#/components/schemas/PurchaseOrder' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /po/{id}/copy:
+    parameters: [{ $ref: '#/components/parameters/ResourceId' }]
+    post:
+      operationId: copyPurchaseOrder
+      summary: Create a draft with the lines of any order, leaving out archived items.
+      responses:
+        '201':
+          description: The order.
+          content: { application/json: { schema: { $ref: '#/components/schemas/PurchaseOrder' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /po/{id}/expected-date:
+    parameters: [{ $ref: '#/components/parameters/ResourceId' }]
+    put:
+      operationId: setOrderExpectedDate
+      summary: Change when an open order is expected.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ExpectedDateInput' } } }
+      responses:
+        '200':
+          description: The order.
+          content: { application/json: { schema: { $ref: '#/components/schemas/PurchaseOrder' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /po/{id}/receive:
+    parameters: [{ $ref: '#/components/parameters/ResourceId' }]
+    post:
+      operationId: receivePurchaseOrder
+      summary: Record one delivery and add it to stock.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ReceiveInput' } } }
+      responses:
+        '200':
+          description: The order.
+          content: { application/json: { schema: { $ref: '#/components/schemas/PurchaseOrder' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /po/{id}/reconcile:
+    parameters: [{ $ref: '#/components/parameters/ResourceId' }]
+    post:
+      operationId: reconcilePurchaseOrder
+      summary: Flag lines, correct received quantities and close the order.
+      requestBody:
+        content: { application/json: { schema: { $ref: '#/components/schemas/ReconcileInput' } } }
+      responses:
+        '200':
+          description: The order.
+          content: { application/json: { schema: { $ref: '#/components/schemas/PurchaseOrder' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /po/{id}/pdf-link:
+    parameters: [{ $ref: '#/components/parameters/ResourceId' }]
+    post:
+      operationId: createOrderPdfLink
+      summary: Create a link to the order's PDF that works for five minutes without a bearer token.
+      responses:
+        '201':
+          description: The link.
+          content: { application/json: { schema: { $ref: '#/components/schemas/DownloadLink' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /downloads/{token}:
+    parameters: [{ name: token, in: path, required: true, schema: { type: string, maxLength: 2000 } }]
+    get:
+      operationId: downloadFile
+      summary: Get the file of a download link.
+      security: []
+      responses:
+        '200':
+          description: The file.
+          headers:
+            Content-Disposition: { required: true, schema: { type: string } }
+          content: { application/pdf: { schema: { type: string, format: binary } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  /transfers:
+    get:
+      operationId: listTransfers
+      summary: List transfers that touch the member's locations, newest first.
+      parameters:
+        - $ref: '#/components/parameters/LocationFilter'
+        - { name: status, in: query, description: Any of these., schema: { type: array, maxItems: 20, items: { $ref: '#/components/schemas/TransferStatus' } } }
+        - { name: direction, in: query, description: Relative to `locationId` or to the member's locations., schema: { $ref: '#/components/schemas/TransferDirection' } }
+        - { name: search, in: query, description: Part of a reference number., schema: { type: string, maxLength: 200 } }
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of transfers.
+          content: { application/json: { schema: { $ref: '#/components/schemas/TransferPage' } } }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: createTransfer
+      summary: Request a transfer from or to one of the member's locations.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/TransferInput' } } }
+      responses:
+        '201':
+          description: The transfer.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Transfer' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /transfers/send-now:
+    post:
+      operationId: sendTransferNow
+      summary: Request, approve and dispatch a transfer from one of the member's locations, as three logged steps.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/TransferInput' } } }
+      responses:
+        '201':
+          description: The transfer.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Transfer' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /transfers/{id}:
+    parameters: [{ $ref: '#/components/parameters/ResourceId' }]
+    get:
+      operationId: getTransfer
+      summary: Get a transfer.
+      responses:
+        '200':
+          description: The transfer.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Transfer' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /transfers/{id}/approve:
+    parameters: [{ $ref: '#/components/parameters/ResourceId' }]
+    post:
+      operationId: approveTransfer
+      summary: Approve a request, as the owner or a manager of the source.
+      requestBody:
+        content: { application/json: { schema: { $ref: '#/components/schemas/VersionInput' } } }
+      responses:
+        '200':
+          description: The transfer.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Transfer' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /transfers/{id}/reject:
+    parameters: [{ $ref: '#/components/parameters/ResourceId' }]
+    post:
+      operationId: rejectTransfer
+      summary: Reject a request.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/RejectInput' } } }
+      responses:
+        '200':
+          description: The transfer.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Transfer' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /transfers/{id}/dispatch:
+    parameters: [{ $ref: '#/components/parameters/ResourceId' }]
+    post:
+      operationId: dispatchTransfer
+      summary: Take the stock out of the source. A line left out is sent in full.
+      requestBody:
+        content: { application/json: { schema: { $ref: '#/components/schemas/DispatchInput' } } }
+      responses:
+        '200':
+          description: The transfer.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Transfer' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /transfers/{id}/confirm:
+    parameters: [{ $ref: '#/components/parameters/ResourceId' }]
+    post:
+      operationId: confirmTransfer
+      summary: Add the stock to the destination and write off any shortfall. A line left out arrived in full.
+      requestBody:
+        content: { application/json: { schema: { $ref: '#/components/schemas/ConfirmInput' } } }
+      responses:
+        '200':
+          description: The transfer.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Transfer' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /transfers/{id}/cancel:
+    parameters: [{ $ref: '#/components/parameters/ResourceId' }]
+    post:
+      operationId: cancelTransfer
+      summary: Cancel a transfer that has not been dispatched.
+      requestBody:
+        content: { application/json: { schema: { $ref: '#/components/schemas/VersionInput' } } }
+      responses:
+        '200':
+          description: The transfer.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Transfer' } } }
+        default: { $ref: '#/components/responses/Error' }
+
+  /journal:
+    get:
+      operationId: listJournalEntries
+      summary: List journal entries of the member's locations, newest first.
+      parameters:
+        - $ref: '#/components/parameters/LocationFilter'
+        - { name: syncStatus, in: query, schema: { $ref: '#/components/schemas/JournalSyncStatus' } }
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: A page of entries.
+          content: { application/json: { schema: { $ref: '#/components/schemas/JournalEntryPage' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /journal/summary:
+    get:
+      operationId: getJournalSummary
+      summary: Count the entries that are not synced.
+      parameters:
+        - $ref: '#/components/parameters/LocationFilter'
+      responses:
+        '200':
+          description: The counts.
+          content: { application/json: { schema: { $ref: '#/components/schemas/JournalSummary' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /journal/retry-all:
+    post:
+      operationId: retryAllJournalEntries
+      summary: Retry every failed entry of the member's locations.
+      parameters:
+        - $ref: '#/components/parameters/LocationFilter'
+      responses:
+        '200':
+          description: The counts after the retry.
+          content: { application/json: { schema: { $ref: '#/components/schemas/JournalSummary' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /journal/{id}/retry:
+    parameters: [{ $ref: '#/components/parameters/ResourceId' }]
+    post:
+      operationId: retryJournalEntry
+      summary: Set a failed entry to pending, with its attempts reset.
+      responses:
+        '200':
+          description: The entry.
+          content: { application/json: { schema: { $ref: '#/components/schemas/JournalEntry' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /organization/accounting:
+    get:
+      operationId: getAccountingConnection
+      summary: Get the accounting connection.
+      responses:
+        '200':
+          description: The connection.
+          content: { application/json: { schema: { $ref: '#/components/schemas/AccountingConnection' } } }
+        default: { $ref: '#/components/responses/Error' }
+    put:
+      operationId: setAccountingConnection
+      summary: Set the endpoint and account codes. Journal entries are written from then on.
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/AccountingConnectionInput' } } }
+      responses:
+        '200':
+          description: The connection.
+          content: { application/json: { schema: { $ref: '#/components/schemas/AccountingConnection' } } }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: deleteAccountingConnection
+      summary: Disconnect. No further entries are written, and connecting again issues a new signing secret.
+      responses:
+        '200':
+          description: The connection.
+          content: { application/json: { schema: { $ref: '#/components/schemas/AccountingConnection' } } }
+        default: { $ref: '#/components/responses/Error' }
+  /organization/accounting/test:
+    post:
+      operationId: testAccountingConnection
+      summary: Send a signed test event to the stored endpoint.
+      responses:
+        '200':
+          description: What the endpoint answered.
+          content: { application/json: { schema: { $ref: '#/components/schemas/AccountingTestResult' } } }
+        default: { $ref: '#/components/responses/Error' }
+
 components:
   securitySchemes:
     bearerToken: { type: http, scheme: bearer, bearerFormat: JWT }
@@ -749,8 +1303,8 @@ components:
       required: [user, member, organization, allowedActions]
       properties:
         user: { $ref: '#/components/schemas/User' }
-        member: { nullable: true, allOf: [{ $ref: '#/components/schemas/Member' }] }
-        organization: { nullable: true, allOf: [{ $ref: '#/components/schemas/Organization' }] }
+        member: { nullable: true, x-go-type: Member, allOf: [{ $ref: '#/components/schemas/Member' }] }
+        organization: { nullable: true, x-go-type: Organization, allOf: [{ $ref: '#/components/schemas/Organization' }] }
         allowedActions:
           type: array
           description: The `operationId` of each operation that this user may call.
@@ -1027,6 +1581,8 @@ components:
         name: { type: string }
         unit: { type: string }
         categoryId: { type: string, format: uuid }
+        defaultVendorId: { type: string, format: uuid }
+        defaultVendorName: { type: string, description: Absent in lists. }
         archived: { type: boolean }
         version: { type: integer }
         variants: { type: array, items: { $ref: '#/components/schemas/Variant' } }
@@ -1060,6 +1616,7 @@ components:
         id: { type: string, format: uuid }
         productId: { type: string, format: uuid }
         productName: { type: string }
+        categoryId: { type: string, format: uuid }
         name: { type: string }
         sku: { type: string }
         unit: { type: string }
@@ -1072,6 +1629,7 @@ components:
         name: { $ref: '#/components/schemas/Name' }
         unit: { type: string, minLength: 1, maxLength: 50, pattern: '\S' }
         categoryId: { type: string, format: uuid, nullable: true }
+        defaultVendorId: { type: string, format: uuid, nullable: true }
         version: { type: integer, description: Checked on update when sent. }
         variants: { type: array, minItems: 1, maxItems: 200, items: { $ref: '#/components/schemas/VariantInput' } }
     VariantInput:
@@ -1188,8 +1746,11 @@ components:
         version: { type: integer }
     MovementReason:
       type: string
-      enum: [used, damaged, expired, count_correction, other, opening_balance]
-    MovementSourceType: { type: string, enum: [adjustment, product, import] }
+      enum: [used, damaged, expired, count_correction, other, opening_balance, receipt, reconciliation, transfer_out, transfer_in, transfer_loss]
+    MovementSourceType:
+      type: string
+      description: '`sourceId` is the order of a `receipt` or `reconcile`.'
+      enum: [adjustment, product, import, receipt, reconcile, transfer]
     MovementAction: { type: string, enum: [undo] }
     StockMovement:
       type: object
@@ -1235,7 +1796,7 @@ components:
         nextCursor: { $ref: '#/components/schemas/NextCursor' }
 
     # Activity
-    EntityType: { type: string, enum: [stock_level, alert, product, category, import, location, organization, member, invitation] }
+    EntityType: { type: string, enum: [stock_level, alert, product, category, import, location, organization, member, invitation, purchase_order, transfer, vendor, journal_entry] }
     ActivityEntry:
       type: object
       description: |
@@ -1246,9 +1807,18 @@ components:
         | `stock_level` | `adjusted`, `adjustment_undone` | `onHand`; `reason` is a `MovementReason` |
         | `stock_level` | `threshold_changed` | `reorderThreshold` |
         | `alert` | `dismissed` | |
-        | `product` | `created`, `updated`, `archived`, `restored` | `name`, `unit`, `category` (its name), `variants` (`id`, `name`, `sku`, `unitCost`) |
+        | `product` | `created`, `updated`, `archived`, `restored` | `name`, `unit`, `category` and `defaultVendor` (their names), `variants` (`id`, `name`, `sku`, `unitCost`) |
         | `category` | `created`, `updated`, `archived`, `restored` | `name`, `icon` |
         | `location` | `created`, `updated`, `archived`, `restored` | `name`, `type`, `address`, `copiedFrom` (a location's name) |
+        | `vendor` | `created`, `updated`, `archived`, `restored` | Those of `VendorInput` |
+        | `vendor` | `item_added`, `item_updated`, `item_removed` | `itemNumber`, `packSize`, `packPrice`; `note` is the item's name |
+        | `purchase_order` | `created`, `updated` | `vendor`, `location`, `expectedDate`, `note`, `total`, `lines` (`name`, `qtyOrdered`, `unitCost`), `copiedFrom` |
+        | `purchase_order` | `submitted`, `approved`, `rejected`, `sent`, `cancelled` | `status`, `emailedTo`; `reason` is the rejection's |
+        | `purchase_order` | `received` | `status`, `qtyReceived` (the order's total); `qtyOrdered` and `packingSlipNumber` in `after` |
+        | `purchase_order` | `reconciled` | `status`, `lines` (`name`, `qtyReceived`, `flagged`, `flagNote`) |
+        | `transfer` | `requested`, `approved`, `rejected`, `dispatched`, `confirmed`, `cancelled` | `status`; `from`, `to`, `qtySent` and `qtyReceived` (totals) in `after`; `reason` is the rejection's |
+        | `journal_entry` | `retried` | `entryCount` |
+        | `organization` | `accounting_connected`, `accounting_updated`, `accounting_disconnected` | `endpointHost`, `inventory`, `cogs`, `shrinkage`, `payable` |
         | `import` | `committed` | Those of `ImportSummary` |
         | `organization` | `created`, `updated`, `closed` | `name`, `currency`, `timeZone` |
         | `member` | `joined`, `updated`, `deactivated`, `reactivated` | `displayName`, `role`, `locations` (their names), `screens`, `homeScreen`, `permissions`, `active` |
@@ -1291,17 +1861,22 @@ components:
     # Dashboard
     Dashboard:
       type: object
-      required: [hasProducts, stock, activeAlertCount, recentActivity]
+      required: [hasProducts, stock, orders, transfers, activeAlertCount, recentActivity]
       properties:
         hasProducts: { type: boolean }
         stock: { $ref: '#/components/schemas/StockSummary' }
+        orders: { $ref: '#/components/schemas/OrderSummary' }
+        transfers: { $ref: '#/components/schemas/TransferSummary' }
         activeAlertCount: { type: integer }
         recentActivity: { type: array, description: The last 10 entries., items: { $ref: '#/components/schemas/ActivityEntry' } }
     Badges:
       type: object
-      required: [activeAlertCount]
+      required: [activeAlertCount, orderTaskCount, transferTaskCount, failedJournalEntryCount]
       properties:
         activeAlertCount: { type: integer }
+        orderTaskCount: { type: integer }
+        transferTaskCount: { type: integer }
+        failedJournalEntryCount: { type: integer }
 
     # Import
     ImportField:
@@ -1398,3 +1973,504 @@ components:
         summary: { $ref: '#/components/schemas/ImportSummary' }
         rows: { type: array, description: The first 100 valid rows., items: { $ref: '#/components/schemas/ImportRow' } }
         errors: { type: array, description: The first 100 errors., items: { $ref: '#/components/schemas/ImportRowError' } }
+
+    # Vendors
+    PositiveQuantity: { type: integer, minimum: 1, maximum: 1000000000 }
+    PackSize: { type: integer, minimum: 1, maximum: 1000000, description: Stock units in one pack. }
+    Vendor:
+      type: object
+      required: [id, name, contactName, email, phone, accountNumber, notes, archived, itemCount, openOrderCount]
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string }
+        contactName: { type: string }
+        email: { type: string }
+        phone: { type: string }
+        accountNumber: { type: string, description: Our account number with the vendor. }
+        notes: { type: string }
+        archived: { type: boolean }
+        itemCount: { type: integer, description: Vendor items. }
+        openOrderCount: { type: integer, description: At the member's locations. }
+    VendorInput:
+      type: object
+      required: [name]
+      properties:
+        name: { $ref: '#/components/schemas/Name' }
+        contactName: { type: string, maxLength: 200 }
+        email: { type: string, maxLength: 254, pattern: '^\s*([^@\s]+@[^@\s]+\.[^@\s]+)?\s*$' }
+        phone: { type: string, maxLength: 50 }
+        accountNumber: { type: string, maxLength: 100 }
+        notes: { type: string, maxLength: 2000 }
+    VendorPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Vendor' } }
+        nextCursor: { $ref: '#/components/schemas/NextCursor' }
+    VendorName:
+      type: object
+      required: [id, name]
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string }
+    VendorNamePage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/VendorName' } }
+        nextCursor: { $ref: '#/components/schemas/NextCursor' }
+    VendorItem:
+      type: object
+      required: [id, vendorId, variantId, itemNumber, packSize, packPrice, unitCost]
+      properties:
+        id: { type: string, format: uuid }
+        vendorId: { type: string, format: uuid }
+        variantId: { type: string, format: uuid }
+        itemNumber: { type: string }
+        packSize: { $ref: '#/components/schemas/PackSize' }
+        packPrice: { $ref: '#/components/schemas/UnitCost' }
+        unitCost: { $ref: '#/components/schemas/UnitCost' }
+        priceIncreasePercent: { $ref: '#/components/schemas/PriceIncreasePercent' }
+    VendorItemInput:
+      type: object
+      required: [variantId, packSize, packPrice]
+      properties:
+        variantId: { type: string, format: uuid }
+        itemNumber: { type: string, maxLength: 100 }
+        packSize: { $ref: '#/components/schemas/PackSize' }
+        packPrice: { $ref: '#/components/schemas/UnitCost' }
+    PriceIncreasePercent: { type: string, description: How far the price per stock unit is above the last price paid. Absent unless it is., example: '4.5' }
+    LastPrice:
+      type: object
+      description: What the latest delivery of a variant cost, from any vendor.
+      required: [unitCost, vendorName, receivedAt]
+      properties:
+        unitCost: { $ref: '#/components/schemas/UnitCost' }
+        vendorName: { type: string }
+        receivedAt: { type: string, format: date-time }
+    VendorCatalogEntry:
+      type: object
+      description: "`item` is absent when the vendor is the default vendor but has no price for the variant."
+      required: [variant]
+      properties:
+        variant: { $ref: '#/components/schemas/VariantSummary' }
+        item: { $ref: '#/components/schemas/VendorItem' }
+        lastPrice: { $ref: '#/components/schemas/LastPrice' }
+    VendorCatalogPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/VendorCatalogEntry' } }
+        nextCursor: { $ref: '#/components/schemas/NextCursor' }
+    VariantOption:
+      type: object
+      required: [variant, vendorItems]
+      properties:
+        variant: { $ref: '#/components/schemas/VariantSummary' }
+        onHand: { type: integer, description: At `locationId`. }
+        isLow: { type: boolean, description: At `locationId` when it is the member's own. }
+        vendorItems: { type: array, description: Those of `vendorId` by price per unit., items: { $ref: '#/components/schemas/VendorItem' } }
+        lastPrice: { $ref: '#/components/schemas/LastPrice' }
+    VariantOptionPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/VariantOption' } }
+        nextCursor: { $ref: '#/components/schemas/NextCursor' }
+    IncomingStock:
+      type: object
+      required: [onOrder, inTransit]
+      properties:
+        onOrder: { type: integer, description: Outstanding on approved and sent orders. }
+        inTransit: { type: integer }
+
+    # Purchase orders
+    VersionInput:
+      type: object
+      properties:
+        version: { type: integer, description: Checked when sent. }
+    RejectInput:
+      type: object
+      required: [reason]
+      properties:
+        reason: { type: string, minLength: 1, maxLength: 1000, pattern: '\S' }
+        version: { type: integer, description: Checked when sent. }
+    TimelineEvent:
+      type: object
+      required: [action, memberName, at]
+      properties:
+        action: { type: string, description: As in the activity log. }
+        memberName: { type: string }
+        at: { type: string, format: date-time }
+        reason: { type: string }
+    DownloadLink:
+      type: object
+      required: [path, expiresAt]
+      properties:
+        path: { type: string, description: Relative to the API's address. }
+        expiresAt: { type: string, format: date-time }
+    OrderStatus: { type: string, enum: [draft, submitted, approved, rejected, sent, partially_received, received, reconciled, cancelled] }
+    OrderAction: { type: string, enum: [edit, submit, approve, reject, send, cancel, reschedule, receive, reconcile, copy] }
+    PurchaseOrderHeader:
+      type: object
+      description: "`nextAction` is the step that waits for this member. `total` is what was ordered and `receivedTotal` what is owed."
+      required: [id, refNo, status, vendorId, vendorName, locationId, locationName, createdBy, createdByName, createdAt, isOverdue, lineCount, total, receivedTotal, outstandingTotal, version, allowedActions]
+      properties:
+        id: { type: string, format: uuid }
+        refNo: { type: string }
+        status: { $ref: '#/components/schemas/OrderStatus' }
+        vendorId: { type: string, format: uuid }
+        vendorName: { type: string }
+        locationId: { type: string, format: uuid }
+        locationName: { type: string }
+        createdBy: { type: string, format: uuid }
+        createdByName: { type: string }
+        approvedBy: { type: string, format: uuid }
+        createdAt: { type: string, format: date-time }
+        closedAt: { type: string, format: date-time }
+        expectedDate: { type: string, format: date }
+        isOverdue: { type: boolean }
+        lineCount: { type: integer }
+        total: { $ref: '#/components/schemas/Amount' }
+        receivedTotal: { $ref: '#/components/schemas/Amount' }
+        outstandingTotal: { $ref: '#/components/schemas/Amount' }
+        version: { type: integer }
+        allowedActions: { type: array, items: { $ref: '#/components/schemas/OrderAction' } }
+        nextAction: { $ref: '#/components/schemas/OrderAction' }
+    PurchaseOrder:
+      allOf:
+        - $ref: '#/components/schemas/PurchaseOrderHeader'
+        - type: object
+          required: [note, vendorEmail, lines, receipts, timeline]
+          properties:
+            note: { type: string, description: Printed for the vendor. }
+            vendorEmail: { type: string }
+            lines: { type: array, items: { $ref: '#/components/schemas/OrderLine' } }
+            receipts: { type: array, items: { $ref: '#/components/schemas/Receipt' } }
+            timeline: { type: array, items: { $ref: '#/components/schemas/TimelineEvent' } }
+            reorderId: { type: string, format: uuid, description: The draft that reorders the shortfall. }
+            reorderRefNo: { type: string }
+    PurchaseOrderPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/PurchaseOrderHeader' } }
+        nextCursor: { $ref: '#/components/schemas/NextCursor' }
+    OrderLine:
+      type: object
+      description: Quantities are in stock units. `lastPrice` is given until the first delivery.
+      required: [id, variantId, productName, variantName, sku, unit, vendorItemNumber, qtyOrdered, qtyReceived, qtyOutstanding, variance, packSize, packPrice, unitCost, total, receivedTotal, flagged, onHand]
+      properties:
+        id: { type: string, format: uuid }
+        variantId: { type: string, format: uuid }
+        productName: { type: string }
+        variantName: { type: string }
+        sku: { type: string }
+        unit: { type: string }
+        vendorItemNumber: { type: string }
+        qtyOrdered: { type: integer }
+        qtyReceived: { type: integer }
+        qtyOutstanding: { type: integer }
+        variance: { type: integer }
+        packSize: { $ref: '#/components/schemas/PackSize' }
+        packPrice: { $ref: '#/components/schemas/UnitCost' }
+        unitCost: { $ref: '#/components/schemas/UnitCost' }
+        total: { $ref: '#/components/schemas/Amount' }
+        receivedTotal: { $ref: '#/components/schemas/Amount' }
+        flagged: { type: boolean }
+        flagNote: { type: string }
+        onHand: { type: integer, description: At the destination. }
+        lastPrice: { $ref: '#/components/schemas/LastPrice' }
+        priceIncreasePercent: { $ref: '#/components/schemas/PriceIncreasePercent' }
+    Receipt:
+      type: object
+      required: [id, packingSlipNumber, note, memberName, receivedAt, total, lines]
+      properties:
+        id: { type: string, format: uuid }
+        packingSlipNumber: { type: string }
+        note: { type: string }
+        memberName: { type: string }
+        receivedAt: { type: string, format: date-time }
+        total: { $ref: '#/components/schemas/Amount' }
+        lines: { type: array, items: { $ref: '#/components/schemas/ReceiptLine' } }
+    ReceiptLine:
+      type: object
+      required: [lineId, quantity]
+      properties:
+        lineId: { type: string, format: uuid }
+        quantity: { $ref: '#/components/schemas/Quantity' }
+    PurchaseOrderInput:
+      type: object
+      required: [vendorId, locationId, lines]
+      properties:
+        vendorId: { type: string, format: uuid }
+        locationId: { type: string, format: uuid }
+        expectedDate: { type: string, format: date, nullable: true }
+        note: { $ref: '#/components/schemas/Note' }
+        lines: { type: array, minItems: 1, maxItems: 500, items: { $ref: '#/components/schemas/OrderLineInput' } }
+        version: { type: integer, description: Checked when sent. }
+    OrderLineInput:
+      type: object
+      description: Give `unitCost`, or `packSize` with `packPrice`. `qtyOrdered` is in stock units and fills whole packs.
+      required: [variantId, qtyOrdered]
+      properties:
+        variantId: { type: string, format: uuid }
+        qtyOrdered: { $ref: '#/components/schemas/PositiveQuantity' }
+        unitCost: { $ref: '#/components/schemas/UnitCost' }
+        packSize: { $ref: '#/components/schemas/PackSize' }
+        packPrice: { $ref: '#/components/schemas/UnitCost' }
+        vendorItemNumber: { type: string, maxLength: 100 }
+    AddToDraftInput:
+      type: object
+      description: The quantity is the whole packs that bring stock to twice its threshold, and at least one. A variant already on the draft is left as it is.
+      required: [variantId, locationId]
+      properties:
+        variantId: { type: string, format: uuid }
+        locationId: { type: string, format: uuid }
+        vendorId: { type: string, format: uuid }
+    SendOrderInput:
+      type: object
+      properties:
+        emailToVendor: { type: boolean }
+        expectedDate: { type: string, format: date }
+        version: { type: integer, description: Checked when sent. }
+    ExpectedDateInput:
+      type: object
+      required: [expectedDate]
+      properties:
+        expectedDate: { type: string, format: date, nullable: true }
+        version: { type: integer, description: Checked when sent. }
+    ReceiveInput:
+      type: object
+      required: [lines]
+      properties:
+        lines: { type: array, minItems: 1, maxItems: 500, items: { $ref: '#/components/schemas/ReceiptLine' } }
+        packingSlipNumber: { type: string, maxLength: 100 }
+        note: { $ref: '#/components/schemas/Note' }
+        version: { type: integer, description: Checked when sent. }
+    ReconcileInput:
+      type: object
+      properties:
+        lines: { type: array, maxItems: 500, items: { $ref: '#/components/schemas/ReconcileLineInput' } }
+        reorderShortfall: { type: boolean, description: Also create a draft for what did not arrive. }
+        version: { type: integer, description: Checked when sent. }
+    ReconcileLineInput:
+      type: object
+      description: A changed `qtyReceived` needs a `flagNote`.
+      required: [lineId]
+      properties:
+        lineId: { type: string, format: uuid }
+        qtyReceived: { $ref: '#/components/schemas/Quantity' }
+        flagged: { type: boolean }
+        flagNote: { $ref: '#/components/schemas/Note' }
+    OrderStatusCount:
+      type: object
+      required: [status, count]
+      properties:
+        status: { $ref: '#/components/schemas/OrderStatus' }
+        count: { type: integer }
+    OrderTask:
+      type: object
+      required: [action, count, statuses]
+      properties:
+        action: { $ref: '#/components/schemas/OrderAction' }
+        count: { type: integer }
+        statuses: { type: array, items: { $ref: '#/components/schemas/OrderStatus' } }
+    OrderSummary:
+      type: object
+      required: [openCount, overdueCount, statusCounts, tasks]
+      properties:
+        openCount: { type: integer }
+        overdueCount: { type: integer }
+        statusCounts: { type: array, description: The open statuses that have orders., items: { $ref: '#/components/schemas/OrderStatusCount' } }
+        tasks: { type: array, description: What waits for this member., items: { $ref: '#/components/schemas/OrderTask' } }
+
+    # Transfers
+    TransferStatus: { type: string, enum: [requested, approved, rejected, in_transit, completed, cancelled] }
+    TransferAction: { type: string, enum: [approve, reject, dispatch, confirm, cancel] }
+    TransferDirection: { type: string, enum: [incoming, outgoing] }
+    TransferHeader:
+      type: object
+      description: "`nextAction` is the step that waits for this member."
+      required: [id, refNo, status, fromLocationId, fromLocationName, toLocationId, toLocationName, requestedBy, requestedByName, createdAt, updatedAt, lineCount, firstItemName, totalSent, version, allowedActions]
+      properties:
+        id: { type: string, format: uuid }
+        refNo: { type: string }
+        status: { $ref: '#/components/schemas/TransferStatus' }
+        fromLocationId: { type: string, format: uuid }
+        fromLocationName: { type: string }
+        toLocationId: { type: string, format: uuid }
+        toLocationName: { type: string }
+        requestedBy: { type: string, format: uuid }
+        requestedByName: { type: string }
+        approvedBy: { type: string, format: uuid }
+        confirmedBy: { type: string, format: uuid }
+        createdAt: { type: string, format: date-time }
+        updatedAt: { type: string, format: date-time, description: When the status last changed. }
+        lineCount: { type: integer }
+        firstItemName: { type: string }
+        totalSent: { type: integer, description: The sum of `qtySent`. }
+        totalReceived: { type: integer }
+        version: { type: integer }
+        allowedActions: { type: array, items: { $ref: '#/components/schemas/TransferAction' } }
+        nextAction: { $ref: '#/components/schemas/TransferAction' }
+    Transfer:
+      allOf:
+        - $ref: '#/components/schemas/TransferHeader'
+        - type: object
+          required: [note, lines, timeline]
+          properties:
+            note: { type: string }
+            lines: { type: array, items: { $ref: '#/components/schemas/TransferLine' } }
+            timeline: { type: array, items: { $ref: '#/components/schemas/TimelineEvent' } }
+    TransferPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/TransferHeader' } }
+        nextCursor: { $ref: '#/components/schemas/NextCursor' }
+    TransferLine:
+      type: object
+      required: [id, variantId, productName, variantName, sku, unit, qtyRequested, qtySent, qtyReceived, available]
+      properties:
+        id: { type: string, format: uuid }
+        variantId: { type: string, format: uuid }
+        productName: { type: string }
+        variantName: { type: string }
+        sku: { type: string }
+        unit: { type: string }
+        qtyRequested: { type: integer }
+        qtySent: { type: integer, description: Equals `qtyRequested` until dispatch. }
+        qtyReceived: { type: integer, nullable: true }
+        available: { type: integer, description: On hand at the source now. }
+    TransferInput:
+      type: object
+      required: [fromLocationId, toLocationId, lines]
+      properties:
+        fromLocationId: { type: string, format: uuid }
+        toLocationId: { type: string, format: uuid }
+        note: { $ref: '#/components/schemas/Note' }
+        lines: { type: array, minItems: 1, maxItems: 500, items: { $ref: '#/components/schemas/TransferLineInput' } }
+    TransferLineInput:
+      type: object
+      required: [variantId, quantity]
+      properties:
+        variantId: { type: string, format: uuid }
+        quantity: { $ref: '#/components/schemas/PositiveQuantity' }
+    DispatchInput:
+      type: object
+      properties:
+        lines: { type: array, maxItems: 500, items: { $ref: '#/components/schemas/DispatchLineInput' } }
+        version: { type: integer, description: Checked when sent. }
+    DispatchLineInput:
+      type: object
+      required: [lineId, qtySent]
+      properties:
+        lineId: { type: string, format: uuid }
+        qtySent: { $ref: '#/components/schemas/Quantity' }
+    ConfirmInput:
+      type: object
+      properties:
+        lines: { type: array, maxItems: 500, items: { $ref: '#/components/schemas/ConfirmLineInput' } }
+        note: { $ref: '#/components/schemas/Note' }
+        version: { type: integer, description: Checked when sent. }
+    ConfirmLineInput:
+      type: object
+      required: [lineId, qtyReceived]
+      properties:
+        lineId: { type: string, format: uuid }
+        qtyReceived: { $ref: '#/components/schemas/Quantity' }
+    TransferStatusCount:
+      type: object
+      required: [status, count]
+      properties:
+        status: { $ref: '#/components/schemas/TransferStatus' }
+        count: { type: integer }
+    TransferTask:
+      type: object
+      required: [action, count, status]
+      properties:
+        action: { $ref: '#/components/schemas/TransferAction' }
+        count: { type: integer }
+        status: { $ref: '#/components/schemas/TransferStatus' }
+    TransferSummary:
+      type: object
+      required: [pendingCount, statusCounts, tasks, inTransitUnitCount, inTransitValue]
+      properties:
+        pendingCount: { type: integer }
+        statusCounts: { type: array, description: The pending statuses that have transfers., items: { $ref: '#/components/schemas/TransferStatusCount' } }
+        tasks: { type: array, description: What waits for this member., items: { $ref: '#/components/schemas/TransferTask' } }
+        inTransitUnitCount: { type: integer }
+        inTransitValue: { $ref: '#/components/schemas/Amount' }
+
+    # Journal
+    JournalSourceType: { type: string, enum: [receipt, adjustment, transfer, reconcile] }
+    JournalSyncStatus: { type: string, enum: [pending, synced, failed] }
+    JournalAction: { type: string, enum: [retry] }
+    JournalLine:
+      type: object
+      required: [account, debit, credit]
+      properties:
+        account: { type: string, description: The organization's account code. }
+        debit: { $ref: '#/components/schemas/Amount' }
+        credit: { $ref: '#/components/schemas/Amount' }
+    JournalEntry:
+      type: object
+      description: "`sourceId` is the order of a `receipt` or `reconcile`, and the transfer of a `transfer`."
+      required: [id, sourceType, sourceId, description, locationNames, lines, total, syncStatus, attempts, createdAt, allowedActions]
+      properties:
+        id: { type: string, format: uuid }
+        sourceType: { $ref: '#/components/schemas/JournalSourceType' }
+        sourceId: { type: string, format: uuid }
+        description: { type: string }
+        locationNames: { type: array, items: { type: string } }
+        lines: { type: array, items: { $ref: '#/components/schemas/JournalLine' } }
+        total: { $ref: '#/components/schemas/Amount' }
+        syncStatus: { $ref: '#/components/schemas/JournalSyncStatus' }
+        attempts: { type: integer }
+        lastError: { type: string }
+        createdAt: { type: string, format: date-time }
+        allowedActions: { type: array, items: { $ref: '#/components/schemas/JournalAction' } }
+    JournalEntryPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/JournalEntry' } }
+        nextCursor: { $ref: '#/components/schemas/NextCursor' }
+    JournalSummary:
+      type: object
+      required: [isConnected, pendingCount, failedCount]
+      properties:
+        isConnected: { type: boolean }
+        accountCodes: { $ref: '#/components/schemas/AccountCodes' }
+        pendingCount: { type: integer }
+        failedCount: { type: integer }
+    AccountCode: { type: string, minLength: 1, maxLength: 50, pattern: '\S' }
+    AccountCodes:
+      type: object
+      required: [inventory, cogs, shrinkage, payable]
+      properties:
+        inventory: { $ref: '#/components/schemas/AccountCode' }
+        cogs: { $ref: '#/components/schemas/AccountCode' }
+        shrinkage: { $ref: '#/components/schemas/AccountCode' }
+        payable: { $ref: '#/components/schemas/AccountCode' }
+    AccountingConnection:
+      type: object
+      required: [isConnected]
+      properties:
+        isConnected: { type: boolean }
+        endpoint: { type: string }
+        accountCodes: { $ref: '#/components/schemas/AccountCodes' }
+        signingSecret: { type: string, description: The Standard Webhooks secret with which each delivery is signed. }
+    AccountingConnectionInput:
+      type: object
+      required: [endpoint, accountCodes]
+      properties:
+        endpoint: { type: string, minLength: 1, maxLength: 2000 }
+        accountCodes: { $ref: '#/components/schemas/AccountCodes' }
+    AccountingTestResult:
+      type: object
+      required: [isSuccess, message]
+      properties:
+        isSuccess: { type: boolean }
+        message: { type: string }

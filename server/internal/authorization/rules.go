@@ -67,6 +67,7 @@ var rules = map[string]rule{
 	"getStockSummary":             {screens: anyScreen(model.ScreenInventory)},
 	"getStockLevel":               {screens: anyScreen(model.ScreenInventory)},
 	"listOtherLocationQuantities": {screens: anyScreen(model.ScreenInventory)},
+	"getIncomingStock":            {screens: anyScreen(model.ScreenInventory)},
 	"listStockMovements":          {screens: anyScreen(model.ScreenInventory)},
 	"adjustStock":                 {screens: anyScreen(model.ScreenInventory)},
 	"undoStockMovement":           {screens: anyScreen(model.ScreenInventory)},
@@ -77,6 +78,60 @@ var rules = map[string]rule{
 
 	"listActivity":        {screens: anyScreen(model.ScreenActivity)},
 	"listActivityMembers": {screens: anyScreen(model.ScreenActivity)},
+
+	"listVariants":    {screens: anyScreen(model.ScreenCatalog, model.ScreenVendors, model.ScreenPurchaseOrders, model.ScreenTransfers)},
+	"listVendorNames": {screens: anyScreen(model.ScreenCatalog, model.ScreenVendors, model.ScreenPurchaseOrders)},
+
+	"listVendors":       {screens: anyScreen(model.ScreenVendors)},
+	"getVendor":         {screens: anyScreen(model.ScreenVendors)},
+	"listVendorCatalog": {screens: anyScreen(model.ScreenVendors)},
+	"listVendorOrders":  {screens: anyScreen(model.ScreenVendors)},
+	"createVendor":      {roles: ownerOrManager, screens: anyScreen(model.ScreenVendors)},
+	"updateVendor":      {roles: ownerOrManager, screens: anyScreen(model.ScreenVendors)},
+	"setVendorArchived": {roles: ownerOrManager, screens: anyScreen(model.ScreenVendors)},
+	"createVendorItem":  {roles: ownerOrManager, screens: anyScreen(model.ScreenVendors)},
+	"updateVendorItem":  {roles: ownerOrManager, screens: anyScreen(model.ScreenVendors)},
+	"deleteVendorItem":  {roles: ownerOrManager, screens: anyScreen(model.ScreenVendors)},
+
+	"listPurchaseOrders":     {screens: anyScreen(model.ScreenPurchaseOrders)},
+	"getOrderSummary":        {screens: anyScreen(model.ScreenPurchaseOrders)},
+	"getPurchaseOrder":       {screens: anyScreen(model.ScreenPurchaseOrders)},
+	"createOrderPdfLink":     {screens: anyScreen(model.ScreenPurchaseOrders)},
+	"createPurchaseOrder":    {screens: anyScreen(model.ScreenPurchaseOrders)},
+	"addToDraftOrder":        {screens: anyScreen(model.ScreenPurchaseOrders)},
+	"copyPurchaseOrder":      {screens: anyScreen(model.ScreenPurchaseOrders)},
+	"updatePurchaseOrder":    {screens: anyScreen(model.ScreenPurchaseOrders)},
+	"submitPurchaseOrder":    {screens: anyScreen(model.ScreenPurchaseOrders)},
+	"sendPurchaseOrder":      {screens: anyScreen(model.ScreenPurchaseOrders)},
+	"cancelPurchaseOrder":    {screens: anyScreen(model.ScreenPurchaseOrders)},
+	"setOrderExpectedDate":   {screens: anyScreen(model.ScreenPurchaseOrders)},
+	"receivePurchaseOrder":   {screens: anyScreen(model.ScreenPurchaseOrders)},
+	"approvePurchaseOrder":   {roles: ownerOrManager, screens: anyScreen(model.ScreenPurchaseOrders)},
+	"rejectPurchaseOrder":    {roles: ownerOrManager, screens: anyScreen(model.ScreenPurchaseOrders)},
+	"reconcilePurchaseOrder": {roles: ownerOrManager, permission: model.PermissionManageUsers, screens: anyScreen(model.ScreenPurchaseOrders)},
+
+	// The link's token stands in for the bearer token.
+	"downloadFile": {audience: audiencePublic},
+
+	"listTransfers":    {screens: anyScreen(model.ScreenTransfers)},
+	"getTransfer":      {screens: anyScreen(model.ScreenTransfers)},
+	"createTransfer":   {screens: anyScreen(model.ScreenTransfers)},
+	"dispatchTransfer": {screens: anyScreen(model.ScreenTransfers)},
+	"confirmTransfer":  {screens: anyScreen(model.ScreenTransfers)},
+	"cancelTransfer":   {screens: anyScreen(model.ScreenTransfers)},
+	"sendTransferNow":  {roles: ownerOrManager, screens: anyScreen(model.ScreenTransfers)},
+	"approveTransfer":  {roles: ownerOrManager, screens: anyScreen(model.ScreenTransfers)},
+	"rejectTransfer":   {roles: ownerOrManager, screens: anyScreen(model.ScreenTransfers)},
+
+	"listJournalEntries":     {screens: anyScreen(model.ScreenJournal)},
+	"getJournalSummary":      {screens: anyScreen(model.ScreenJournal)},
+	"retryJournalEntry":      {screens: anyScreen(model.ScreenJournal)},
+	"retryAllJournalEntries": {screens: anyScreen(model.ScreenJournal)},
+
+	"getAccountingConnection":    {roles: ownerOnly},
+	"setAccountingConnection":    {roles: ownerOnly},
+	"deleteAccountingConnection": {roles: ownerOnly},
+	"testAccountingConnection":   {roles: ownerOnly},
 
 	"getDashboard": {screens: anyScreen(model.ScreenDashboard)},
 }

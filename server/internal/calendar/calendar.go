@@ -16,6 +16,16 @@ func IsValidTimeZone(name string) bool {
 	return err == nil && name != "" && name != "Local"
 }
 
+// GetDate returns the calendar date of instant in timeZone, as midnight UTC, which is how a date column is read.
+func GetDate(instant time.Time, timeZone string) (time.Time, error) {
+	zone, err := time.LoadLocation(timeZone)
+	if err != nil {
+		return time.Time{}, fmt.Errorf("load time zone %q: %w", timeZone, err)
+	}
+	year, month, day := instant.In(zone).Date()
+	return time.Date(year, month, day, 0, 0, 0, 0, time.UTC), nil
+}
+
 // DayRange includes both of its days. Only the date of each is read, and a nil end is open.
 type DayRange struct {
 	From *time.Time

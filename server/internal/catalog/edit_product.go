@@ -18,11 +18,12 @@ import (
 
 // ProductInput is the editable part of a product. Version is checked on update when it is not nil.
 type ProductInput struct {
-	Name       string
-	Unit       string
-	CategoryID *uuid.UUID
-	Version    *int
-	Variants   []VariantInput
+	Name            string
+	Unit            string
+	CategoryID      *uuid.UUID
+	DefaultVendorID *uuid.UUID
+	Version         *int
+	Variants        []VariantInput
 }
 
 // VariantInput is a new variant, or an existing one when ID is set.
@@ -110,6 +111,9 @@ func saveProduct(tx *database.Transaction, actor authorization.Actor, stored *mo
 	if err := validateCategory(tx, actor, product); err != nil {
 		return nil, err
 	}
+	if err := validateDefaultVendor(tx, actor, product); err != nil {
+		return nil, err
+	}
 	if err := validateSKUs(tx, actor, product); err != nil {
 		return nil, err
 	}
@@ -129,7 +133,8 @@ func buildProduct(stored *model.Product, input ProductInput) (*model.Product, er
 		product = *stored
 	}
 	omitted := slices.Clone(product.Variants)
-	product.Name, product.Unit, product.CategoryID, product.Variants = input.Name, input.Unit, input.CategoryID, nil
+	product.Name, product.Unit, product.Variants = input.Name, input.Unit, nil
+	product.CategoryID, product.DefaultVendorID = input.CategoryID, input.DefaultVendorID
 	for index, variantInput := range input.Variants {
 		variant := model.Variant{ID: model.NewID()}
 		if variantInput.ID != nil {

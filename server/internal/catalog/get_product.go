@@ -2,14 +2,11 @@ package catalog
 
 import (
 	"context"
-	"errors"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
-	"github.com/shopspring/decimal"
 	"gorm.io/gorm"
 
-	"parwell.app/server/internal/apperror"
 	"parwell.app/server/internal/authorization"
 	"parwell.app/server/internal/database"
 	"parwell.app/server/internal/model"
@@ -21,7 +18,9 @@ func GetProduct(ctx context.Context, db *database.Database, actor authorization.
 }
 
 func loadProduct(query *gorm.DB, actor authorization.Actor, productID uuid.UUID) (*model.Product, error) {
-	product, err := database.FindOne[model.Product](query.Where("org_id = ? AND id = ?", actor.OrgID, productID))
+	product, err := database.FindOne[model.Product](query.
+		Select("products.*, (SELECT name FROM vendors WHERE id = default_vendor_id) AS default_vendor_name").
+		Where("org_id = ? AND id = ?", actor.OrgID, productID))
 	if err != nil {
 		return nil, err
 	}
@@ -43,34 +42,4 @@ func loadProduct(query *gorm.DB, actor authorization.Actor, productID uuid.UUID)
 		product.Variants[index].StockLevels = levelsByVariant[variant.ID]
 	}
 	return product, nil
-}
-
-// VariantSummary is a variant with its product's name and unit. Archived is true when either is archived.
-type VariantSummary struct {
-	ID          uuid.UUID
-	ProductID   uuid.UUID
-	ProductName string
-	Name        string
-	SKU         string
-	Unit        string
-	UnitCost    decimal.Decimal
-	Archived    bool
-}
-
-// LookUpVariant returns the variant with this SKU, ignoring case and outer spaces.
-func LookUpVariant(ctx context.Context, db *database.Database, actor authorization.Actor, sku string) (*VariantSummary, error) {
-	variant, err := database.FindOne[VariantSummary](selectVariantSummaries(db.Query(ctx), actor).
-		Where("variants.normalized_sku = ?", NormalizeSKU(sku)))
-	if errors.Is(err, apperror.ErrNotFound) {
-		return nil, apperror.ErrNotFound.WithMessage("No match")
-	}
-	return variant, err
-}
-
-func selectVariantSummaries(query *gorm.DB, actor authorization.Actor) *gorm.DB {
-	return query.Table("variants").
-		Select(`variants.id, variants.product_id, products.name AS product_name, variants.name, variants.sku,
-			products.unit, variants.unit_cost, variants.archived OR products.archived AS archived`).
-		Joins("JOIN products ON products.id = variants.product_id").
-		Where("variants.org_id = ?", actor.OrgID)
 }

@@ -5,7 +5,7 @@ import (
 	"strings"
 
 	"github.com/google/uuid"
-	"gorm.io/gorm/clause"
+	"github.com/samber/lo"
 
 	"parwell.app/server/internal/activity"
 	"parwell.app/server/internal/authorization"
@@ -25,13 +25,9 @@ type ProductChange struct {
 // SaveProducts writes the products that differ from their stored state, with their variants and activity
 // entries. It fills in each one's derived fields. The caller holds LockCatalog and has checked that SKUs are free.
 func SaveProducts(tx *database.Transaction, actor authorization.Actor, changes []ProductChange, isDetail bool) error {
-	categories, err := database.FindAll[model.Category](tx.Where("org_id = ?", actor.OrgID))
+	names, err := loadReferencedNames(tx, actor)
 	if err != nil {
 		return err
-	}
-	categoryNames := map[uuid.UUID]string{}
-	for _, category := range categories {
-		categoryNames[category.ID] = category.Name
 	}
 
 	var products []model.Product
@@ -39,7 +35,7 @@ func SaveProducts(tx *database.Transaction, actor authorization.Actor, changes [
 	var entries []model.ActivityEntry
 	for _, change := range changes {
 		deriveFields(change.After, actor.OrgID)
-		entry := buildProductEntry(change, categoryNames)
+		entry := buildProductEntry(change, names)
 		if len(entry.After) == 0 {
 			continue
 		}
@@ -48,14 +44,24 @@ func SaveProducts(tx *database.Transaction, actor authorization.Actor, changes [
 		products, variants, entries = append(products, *change.After), append(variants, change.After.Variants...), append(entries, entry)
 	}
 
-	upsert := clause.OnConflict{Columns: []clause.Column{{Name: "id"}}, UpdateAll: true}
-	if err := database.InsertAll(tx.Clauses(upsert), products); err != nil {
+	if err := database.UpsertAll(tx.DB, products); err != nil {
 		return err
 	}
-	if err := database.InsertAll(tx.Clauses(upsert), variants); err != nil {
+	if err := database.UpsertAll(tx.DB, variants); err != nil {
 		return err
 	}
 	return activity.AppendEntry(tx, actor, entries...)
+}
+
+// loadReferencedNames maps the id of each category and vendor to its name.
+func loadReferencedNames(tx *database.Transaction, actor authorization.Actor) (map[uuid.UUID]string, error) {
+	type namedRow struct {
+		ID   uuid.UUID
+		Name string
+	}
+	rows, err := database.FindAll[namedRow](tx.Raw(
+		"SELECT id, name FROM categories WHERE org_id = ? UNION ALL SELECT id, name FROM vendors WHERE org_id = ?", actor.OrgID, actor.OrgID))
+	return lo.SliceToMap(rows, func(row namedRow) (uuid.UUID, string) { return row.ID, row.Name }), err
 }
 
 func deriveFields(product *model.Product, orgID uuid.UUID) {
@@ -73,12 +79,12 @@ func deriveFields(product *model.Product, orgID uuid.UUID) {
 	}
 }
 
-func buildProductEntry(change ProductChange, categoryNames map[uuid.UUID]string) model.ActivityEntry {
+func buildProductEntry(change ProductChange, names map[uuid.UUID]string) model.ActivityEntry {
 	entry := newProductEntry(change.After, activity.ActionCreated)
-	entry.After = describeProduct(change.After, categoryNames)
+	entry.After = describeProduct(change.After, names)
 	if change.Before != nil {
 		entry.Action = activity.ActionUpdated
-		entry.Before, entry.After = activity.DiffFields(describeProduct(change.Before, categoryNames), entry.After)
+		entry.Before, entry.After = activity.DiffFields(describeProduct(change.Before, names), entry.After)
 	}
 	return entry
 }
@@ -88,7 +94,7 @@ func newProductEntry(product *model.Product, action string) model.ActivityEntry 
 }
 
 // describeProduct lists every editable field, so two products with equal descriptions need no write.
-func describeProduct(product *model.Product, categoryNames map[uuid.UUID]string) model.Fields {
+func describeProduct(product *model.Product, names map[uuid.UUID]string) model.Fields {
 	variants := []model.Fields{}
 	for _, variant := range product.Variants {
 		if !variant.Archived {
@@ -97,9 +103,12 @@ func describeProduct(product *model.Product, categoryNames map[uuid.UUID]string)
 			})
 		}
 	}
-	fields := model.Fields{"name": product.Name, "unit": product.Unit, "category": nil, "variants": variants}
+	fields := model.Fields{"name": product.Name, "unit": product.Unit, "category": nil, "defaultVendor": nil, "variants": variants}
 	if product.CategoryID != nil {
-		fields["category"] = categoryNames[*product.CategoryID]
+		fields["category"] = names[*product.CategoryID]
+	}
+	if product.DefaultVendorID != nil {
+		fields["defaultVendor"] = names[*product.DefaultVendorID]
 	}
 	return fields
 }

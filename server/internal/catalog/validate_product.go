@@ -26,6 +26,14 @@ func validateCategory(tx *database.Transaction, actor authorization.Actor, produ
 	return nil
 }
 
+func validateDefaultVendor(tx *database.Transaction, actor authorization.Actor, product *model.Product) error {
+	if product.DefaultVendorID == nil {
+		return nil
+	}
+	_, err := database.FindOne[model.Vendor](tx.Where("org_id = ? AND id = ?", actor.OrgID, *product.DefaultVendorID))
+	return err
+}
+
 // validateSKUs reports the first variant whose SKU another variant of the organization has.
 func validateSKUs(tx *database.Transaction, actor authorization.Actor, product *model.Product) error {
 	indexBySKU := map[string]int{}
@@ -44,14 +52,14 @@ func validateSKUs(tx *database.Transaction, actor authorization.Actor, product *
 		indexBySKU[sku], skus = index, append(skus, sku)
 	}
 
-	others, err := database.FindAll[VariantSummary](selectVariantSummaries(tx.DB, actor).
+	others, err := database.FindAll[VariantSummary](SelectVariantSummaries(tx.DB, actor).
 		Where("variants.normalized_sku = ANY(?) AND variants.product_id <> ?", skus, product.ID))
 	if err != nil || len(others) == 0 {
 		return err
 	}
 	other := others[0]
 	return ErrSKUTaken.
-		WithMessage(fmt.Sprintf("%s already has this SKU.", model.FormatItemName(other.ProductName, other.Name))).
+		WithMessage(fmt.Sprintf("%s already has this SKU.", other.FormatItemName())).
 		WithField(formatSKUPath(indexBySKU[NormalizeSKU(other.SKU)]))
 }
 

@@ -6,6 +6,7 @@ import (
 
 	"github.com/jackc/pgx/v5/pgconn"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"parwell.app/server/internal/apperror"
 )
@@ -50,6 +51,18 @@ func InsertAll[T any](query *gorm.DB, rows []T) error {
 		return fmt.Errorf("insert %d rows of %T: %w", len(rows), rows, err)
 	}
 	return nil
+}
+
+// UpsertAll inserts rows, and replaces each row whose id exists. It is GORM's way to update many in one statement.
+func UpsertAll[T any](query *gorm.DB, rows []T) error {
+	return InsertAll(query.Clauses(clause.OnConflict{Columns: []clause.Column{{Name: "id"}}, UpdateAll: true}), rows)
+}
+
+// LockForUpdate is a scope that locks the selected rows of table, without blocking foreign keys that refer to them.
+func LockForUpdate(table string) func(*gorm.DB) *gorm.DB {
+	return func(query *gorm.DB) *gorm.DB {
+		return query.Clauses(clause.Locking{Strength: "NO KEY UPDATE", Table: clause.Table{Name: table}})
+	}
 }
 
 // IsUnstorableText reports whether PostgreSQL refused a parameter for a NUL byte or invalid UTF-8.

@@ -5,6 +5,7 @@ import (
 
 	"github.com/oapi-codegen/runtime/types"
 	"github.com/samber/lo"
+	"github.com/shopspring/decimal"
 
 	"parwell.app/server/internal/calendar"
 	"parwell.app/server/internal/database"
@@ -23,6 +24,18 @@ func parseDate(date *types.Date) *time.Time {
 		return nil
 	}
 	return &date.Time
+}
+
+func presentDate(date *time.Time) *types.Date {
+	if date == nil {
+		return nil
+	}
+	return &types.Date{Time: *date}
+}
+
+// parseDecimal converts text that the schema's pattern has already established to be a decimal.
+func parseDecimal(text string) decimal.Decimal {
+	return decimal.RequireFromString(text)
 }
 
 // mapSlice converts each element. The result is never nil, so it is encoded as [] and not as null.

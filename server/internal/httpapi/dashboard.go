@@ -15,7 +15,9 @@ func (h *handlers) GetDashboard(ctx context.Context, request generated.GetDashbo
 	}
 	return generated.GetDashboard200JSONResponse{
 		HasProducts:      dashboard.HasProducts,
-		Stock:            presentStockSummary(actor.Currency, dashboard.Stock),
+		Stock:            presentStockSummary(actor.Currency, *dashboard.Stock),
+		Orders:           presentOrderSummary(dashboard.Orders),
+		Transfers:        presentTransferSummary(actor.Currency, dashboard.Transfers),
 		ActiveAlertCount: dashboard.ActiveAlertCount,
 		RecentActivity:   mapSlice(dashboard.RecentActivity, presentActivityEntry),
 	}, nil
@@ -26,5 +28,9 @@ func (h *handlers) GetBadges(ctx context.Context, request generated.GetBadgesReq
 	if err != nil {
 		return nil, err
 	}
-	return generated.GetBadges200JSONResponse{ActiveAlertCount: badges.ActiveAlertCount}, nil
+	return generated.GetBadges200JSONResponse{
+		ActiveAlertCount:  badges.ActiveAlertCount,
+		OrderTaskCount:    badges.OrderTaskCount,
+		TransferTaskCount: badges.TransferTaskCount,
+	}, nil
 }

@@ -4,7 +4,6 @@ import (
 	"context"
 
 	"github.com/samber/lo"
-	"github.com/shopspring/decimal"
 
 	"parwell.app/server/internal/catalog"
 	"parwell.app/server/internal/httpapi/generated"
@@ -59,22 +58,18 @@ func (h *handlers) LookUpVariant(ctx context.Context, request generated.LookUpVa
 	if err != nil {
 		return nil, err
 	}
-	return generated.LookUpVariant200JSONResponse{
-		ID: variant.ID, ProductID: variant.ProductID, ProductName: variant.ProductName, Name: variant.Name,
-		Sku: variant.SKU, Unit: variant.Unit, UnitCost: money.FormatUnitCost(variant.UnitCost), Archived: variant.Archived,
-	}, nil
+	return generated.LookUpVariant200JSONResponse(presentVariantSummary(*variant)), nil
 }
 
 func parseProductInput(input *generated.ProductInput) catalog.ProductInput {
 	return catalog.ProductInput{
-		Name: input.Name, Unit: input.Unit, CategoryID: input.CategoryID, Version: input.Version,
+		Name: input.Name, Unit: input.Unit, CategoryID: input.CategoryID, DefaultVendorID: input.DefaultVendorID, Version: input.Version,
 		Variants: mapSlice(input.Variants, parseVariantInput),
 	}
 }
 
 func parseVariantInput(input generated.VariantInput) catalog.VariantInput {
-	// The schema's pattern has already established that UnitCost is a decimal.
-	variant := catalog.VariantInput{ID: input.ID, Name: lo.FromPtr(input.Name), SKU: input.Sku, UnitCost: decimal.RequireFromString(input.UnitCost)}
+	variant := catalog.VariantInput{ID: input.ID, Name: lo.FromPtr(input.Name), SKU: input.Sku, UnitCost: parseDecimal(input.UnitCost)}
 	if input.StockLevels != nil {
 		variant.OpeningStock = mapSlice(*input.StockLevels, func(opening generated.OpeningStockInput) catalog.OpeningStock {
 			return catalog.OpeningStock{
@@ -89,6 +84,7 @@ func parseVariantInput(input generated.VariantInput) catalog.VariantInput {
 func presentProduct(product model.Product) generated.Product {
 	return generated.Product{
 		ID: product.ID, Name: product.Name, Unit: product.Unit, CategoryID: product.CategoryID,
+		DefaultVendorID: product.DefaultVendorID, DefaultVendorName: product.DefaultVendorName,
 		Archived: product.Archived, Version: product.Version, Variants: mapSlice(product.Variants, presentVariant),
 	}
 }
@@ -97,6 +93,13 @@ func presentVariant(variant model.Variant) generated.Variant {
 	return generated.Variant{
 		ID: variant.ID, ProductID: variant.ProductID, Name: variant.Name, Sku: variant.SKU,
 		UnitCost: money.FormatUnitCost(variant.UnitCost), Archived: variant.Archived,
+	}
+}
+
+func presentVariantSummary(variant catalog.VariantSummary) generated.VariantSummary {
+	return generated.VariantSummary{
+		ID: variant.ID, ProductID: variant.ProductID, ProductName: variant.ProductName, CategoryID: variant.CategoryID, Name: variant.Name,
+		Sku: variant.SKU, Unit: variant.Unit, UnitCost: money.FormatUnitCost(variant.UnitCost), Archived: variant.Archived,
 	}
 }
 

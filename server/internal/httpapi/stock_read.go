@@ -11,6 +11,7 @@ import (
 	"parwell.app/server/internal/httpapi/generated"
 	"parwell.app/server/internal/model"
 	"parwell.app/server/internal/money"
+	"parwell.app/server/internal/report"
 	"parwell.app/server/internal/stock"
 )
 
@@ -83,6 +84,18 @@ func (h *handlers) ListStockMovements(ctx context.Context, request generated.Lis
 	}
 	items := mapSlice(page.Items, func(entry stock.HistoryEntry) generated.StockMovement { return presentMovement(actor.Currency, entry) })
 	return generated.ListStockMovements200JSONResponse{Items: items, NextCursor: lo.EmptyableToPtr(page.NextCursor)}, nil
+}
+
+func (h *handlers) GetIncomingStock(ctx context.Context, request generated.GetIncomingStockRequestObject) (generated.GetIncomingStockResponseObject, error) {
+	key, err := parseStockLevelID(request.ID)
+	if err != nil {
+		return nil, err
+	}
+	incoming, err := report.GetIncomingStock(ctx, h.db, getActor(ctx), key)
+	if err != nil {
+		return nil, err
+	}
+	return generated.GetIncomingStock200JSONResponse{OnOrder: incoming.OnOrder, InTransit: incoming.InTransit}, nil
 }
 
 func parseStockLevelID(id string) (model.StockLevelKey, error) {

@@ -3,8 +3,10 @@ package location
 import (
 	"context"
 	"fmt"
+	"strings"
 
 	"github.com/google/uuid"
+	"gorm.io/gorm/clause"
 
 	"parwell.app/server/internal/activity"
 	"parwell.app/server/internal/apperror"
@@ -16,11 +18,12 @@ import (
 
 // Reasons that a location cannot be archived.
 var (
-	ErrHoldsStock   = apperror.New(apperror.KindConflict, "location_holds_stock", "This location still holds stock.")
-	ErrLastLocation = apperror.New(apperror.KindConflict, "last_location", "You need at least one active location.")
+	ErrHoldsStock       = apperror.New(apperror.KindConflict, "location_holds_stock", "This location still holds stock.")
+	ErrHasOpenDocuments = apperror.New(apperror.KindConflict, "location_has_open_documents", "This location has open orders or transfers.")
+	ErrLastLocation     = apperror.New(apperror.KindConflict, "last_location", "You need at least one active location.")
 )
 
-// SetLocationArchived archives an empty location, or restores one.
+// SetLocationArchived archives a location without stock or open documents, or restores one.
 func SetLocationArchived(ctx context.Context, db *database.Database, actor authorization.Actor, locationID uuid.UUID, archived bool) (*model.Location, error) {
 	return database.RunInTransaction(ctx, db, func(tx *database.Transaction) (*model.Location, error) {
 		location, err := lockLocation(tx, actor, locationID)
@@ -63,9 +66,39 @@ func requireArchivable(tx *database.Transaction, actor authorization.Actor, loca
 		}
 		return ErrHoldsStock.WithMessage(fmt.Sprintf("%s still holds stock of %s. Move or remove it first.", location.Name, held))
 	}
+	if err := requireNoOpenDocuments(tx, location); err != nil {
+		return err
+	}
 	activeCount, err := countActive(tx, actor)
 	if err == nil && activeCount == 1 {
 		return ErrLastLocation
 	}
 	return err
+}
+
+func requireNoOpenDocuments(tx *database.Transaction, location *model.Location) error {
+	refNos, err := database.FindAll[string](tx.Raw(`
+		SELECT ref_no FROM purchase_orders WHERE org_id = ? AND status = ANY(?) AND location_id = ?
+		UNION ALL
+		SELECT ref_no FROM transfers WHERE org_id = ? AND status = ANY(?) AND ? IN (from_location_id, to_location_id)
+		ORDER BY ref_no LIMIT 5`,
+		location.OrgID, model.OpenOrderStatuses, location.ID, location.OrgID, model.PendingTransferStatuses, location.ID))
+	if err != nil || len(refNos) == 0 {
+		return err
+	}
+	return ErrHasOpenDocuments.WithMessage(fmt.Sprintf(
+		"%s has open orders or transfers (%s). Finish or cancel them first.", location.Name, strings.Join(refNos, ", ")))
+}
+
+// HoldActive returns a location for a new document, and keeps it from being archived until the transaction ends.
+// fieldPath names the input in the error for a location that is archived already.
+func HoldActive(tx *database.Transaction, actor authorization.Actor, locationID uuid.UUID, fieldPath string) (*model.Location, error) {
+	location, err := findLocation(tx.Clauses(clause.Locking{Strength: clause.LockingStrengthShare}), actor, locationID)
+	if err != nil {
+		return nil, err
+	}
+	if location.Archived {
+		return nil, apperror.NewFieldError(fieldPath, location.Name+" is archived. Choose another location.")
+	}
+	return location, nil
 }

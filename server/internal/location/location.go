@@ -65,7 +65,7 @@ func CreateLocation(ctx context.Context, db *database.Database, actor authorizat
 		entry := newEntry(location, activity.ActionCreated)
 		entry.After = describeLocation(location)
 		if copyFromID != nil {
-			source, err := findLocation(tx, actor, *copyFromID)
+			source, err := findLocation(tx.DB, actor, *copyFromID)
 			if err != nil {
 				return nil, err
 			}
@@ -100,11 +100,11 @@ func lockLocation(tx *database.Transaction, actor authorization.Actor, locationI
 	if err := catalog.LockCatalog(tx, actor); err != nil {
 		return nil, err
 	}
-	return findLocation(tx, actor, locationID)
+	return findLocation(tx.Scopes(database.LockForUpdate("locations")), actor, locationID)
 }
 
-func findLocation(tx *database.Transaction, actor authorization.Actor, locationID uuid.UUID) (*model.Location, error) {
-	return database.FindOne[model.Location](tx.Where("org_id = ? AND id = ?", actor.OrgID, locationID))
+func findLocation(query *gorm.DB, actor authorization.Actor, locationID uuid.UUID) (*model.Location, error) {
+	return database.FindOne[model.Location](query.Where("org_id = ? AND id = ?", actor.OrgID, locationID))
 }
 
 func countActive(tx *database.Transaction, actor authorization.Actor) (int, error) {

@@ -11,15 +11,19 @@ type EntityType string
 
 // The entity types.
 const (
-	EntityStockLevel   EntityType = "stock_level"
-	EntityAlert        EntityType = "alert"
-	EntityProduct      EntityType = "product"
-	EntityCategory     EntityType = "category"
-	EntityImport       EntityType = "import"
-	EntityLocation     EntityType = "location"
-	EntityOrganization EntityType = "organization"
-	EntityMember       EntityType = "member"
-	EntityInvitation   EntityType = "invitation"
+	EntityStockLevel    EntityType = "stock_level"
+	EntityAlert         EntityType = "alert"
+	EntityProduct       EntityType = "product"
+	EntityCategory      EntityType = "category"
+	EntityImport        EntityType = "import"
+	EntityLocation      EntityType = "location"
+	EntityOrganization  EntityType = "organization"
+	EntityMember        EntityType = "member"
+	EntityInvitation    EntityType = "invitation"
+	EntityVendor        EntityType = "vendor"
+	EntityPurchaseOrder EntityType = "purchase_order"
+	EntityTransfer      EntityType = "transfer"
+	EntityJournalEntry  EntityType = "journal_entry"
 )
 
 // Fields holds an entity's values under their names in the API.

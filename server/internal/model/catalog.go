@@ -16,15 +16,18 @@ type Category struct {
 
 // Product is a catalog entry. Its variants are what is stocked.
 type Product struct {
-	ID         uuid.UUID
-	OrgID      uuid.UUID
-	CategoryID *uuid.UUID
-	Name       string
-	Unit       string
-	Archived   bool
-	Version    int
-	SortKey    string
-	Variants   []Variant `gorm:"-"`
+	ID              uuid.UUID
+	OrgID           uuid.UUID
+	CategoryID      *uuid.UUID
+	DefaultVendorID *uuid.UUID
+	Name            string
+	Unit            string
+	Archived        bool
+	Version         int
+	SortKey         string
+	Variants        []Variant `gorm:"-"`
+	// DefaultVendorName is set only by queries that select it.
+	DefaultVendorName *string `gorm:"->"`
 }
 
 // Variant is one size, shade or pack of a product.

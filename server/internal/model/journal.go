@@ -9,8 +9,13 @@ import (
 // JournalSourceType is the kind of event that a journal entry records.
 type JournalSourceType string
 
-// JournalAdjustment is the source of an entry for a change made by hand or by an import.
-const JournalAdjustment JournalSourceType = "adjustment"
+// The sources of a journal entry. An adjustment is made by hand, by an import or by a transfer's loss.
+const (
+	JournalAdjustment JournalSourceType = "adjustment"
+	JournalReceipt    JournalSourceType = "receipt"
+	JournalReconcile  JournalSourceType = "reconcile"
+	JournalTransfer   JournalSourceType = "transfer"
+)
 
 // JournalSyncStatus is the state of an entry's delivery to the accounting system.
 type JournalSyncStatus string

@@ -18,16 +18,24 @@ const (
 	ReasonCountCorrection MovementReason = "count_correction"
 	ReasonOther           MovementReason = "other"
 	ReasonOpeningBalance  MovementReason = "opening_balance"
+	ReasonReceipt         MovementReason = "receipt"
+	ReasonReconciliation  MovementReason = "reconciliation"
+	ReasonTransferOut     MovementReason = "transfer_out"
+	ReasonTransferIn      MovementReason = "transfer_in"
+	ReasonTransferLoss    MovementReason = "transfer_loss"
 )
 
 // MovementSourceType is the kind of document that caused a movement.
 type MovementSourceType string
 
-// The sources of a movement.
+// The sources of a movement. The source id of a receipt or a reconciliation is that of the order.
 const (
 	SourceAdjustment MovementSourceType = "adjustment"
 	SourceProduct    MovementSourceType = "product"
 	SourceImport     MovementSourceType = "import"
+	SourceReceipt    MovementSourceType = "receipt"
+	SourceReconcile  MovementSourceType = "reconcile"
+	SourceTransfer   MovementSourceType = "transfer"
 )
 
 // StockMovement is one immutable, signed change to a stock level.

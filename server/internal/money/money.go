@@ -6,6 +6,9 @@ import (
 	"github.com/shopspring/decimal"
 )
 
+// UnitCostDigits is the most decimal places that a unit cost or a pack price keeps.
+const UnitCostDigits = 4
+
 // Currency is an ISO 4217 code.
 type Currency string
 

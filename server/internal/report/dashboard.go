@@ -11,8 +11,9 @@ import (
 	"parwell.app/server/internal/alert"
 	"parwell.app/server/internal/authorization"
 	"parwell.app/server/internal/database"
-	"parwell.app/server/internal/model"
+	"parwell.app/server/internal/purchasing"
 	"parwell.app/server/internal/stock"
+	"parwell.app/server/internal/transfer"
 )
 
 const recentActivityCount = 10
@@ -20,7 +21,9 @@ const recentActivityCount = 10
 // Dashboard holds the figures of the home screen.
 type Dashboard struct {
 	HasProducts      bool
-	Stock            stock.Summary
+	Stock            *stock.Summary
+	Orders           *purchasing.Summary
+	Transfers        *transfer.Summary
 	ActiveAlertCount int
 	RecentActivity   []activity.Entry
 }
@@ -32,11 +35,15 @@ func GetDashboard(ctx context.Context, db *database.Database, actor authorizatio
 	if err != nil {
 		return nil, fmt.Errorf("check for products of organization %s: %w", actor.OrgID, err)
 	}
-	summary, err := stock.GetSummary(ctx, db, actor, locationID)
-	if err != nil {
+	if dashboard.Stock, err = stock.GetSummary(ctx, db, actor, locationID); err != nil {
 		return nil, err
 	}
-	dashboard.Stock = *summary
+	if dashboard.Orders, err = purchasing.GetSummary(ctx, db, actor, locationID); err != nil {
+		return nil, err
+	}
+	if dashboard.Transfers, err = transfer.GetSummary(ctx, db, actor, locationID); err != nil {
+		return nil, err
+	}
 	if dashboard.ActiveAlertCount, err = alert.CountActive(ctx, db, actor, locationID); err != nil {
 		return nil, err
 	}
@@ -46,21 +53,4 @@ func GetDashboard(ctx context.Context, db *database.Database, actor authorizatio
 	}
 	dashboard.RecentActivity = entries.Items
 	return &dashboard, nil
-}
-
-// Badges holds the counts beside the navigation entries. The count of a screen that is not granted is 0.
-type Badges struct {
-	ActiveAlertCount int
-}
-
-// GetBadges covers the actor's locations, or only locationID when it is not nil.
-func GetBadges(ctx context.Context, db *database.Database, actor authorization.Actor, locationID *uuid.UUID) (*Badges, error) {
-	var badges Badges
-	var err error
-	if actor.HasScreen(model.ScreenAlerts) {
-		if badges.ActiveAlertCount, err = alert.CountActive(ctx, db, actor, locationID); err != nil {
-			return nil, err
-		}
-	}
-	return &badges, nil
 }

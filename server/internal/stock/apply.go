@@ -63,13 +63,28 @@ func ApplyMovements(tx *database.Transaction, actor authorization.Actor, levels 
 	if err := activity.AppendEntry(tx, actor, pending.activityEntries...); err != nil {
 		return nil, err
 	}
-	if err := journal.PostEntry(tx, actor, buildJournalEntry(levels, change.Source, pending.movements)); err != nil {
-		return nil, err
+	for _, entry := range pending.journalEntries {
+		if err := journal.PostEntry(tx, actor, entry); err != nil {
+			return nil, err
+		}
 	}
 	return pending.movements, alert.EvaluateThreshold(tx, levelChanges)
 }
 
-// saveLevels writes locked rows as an upsert, which is GORM's way to update many rows in one statement.
+// ApplyDocumentMovements is ApplyMovements for an order or a transfer. It first creates and locks the levels.
+func ApplyDocumentMovements(tx *database.Transaction, actor authorization.Actor, source Source, movements []Movement) ([]model.StockMovement, error) {
+	keys := lo.Map(movements, func(movement Movement, _ int) model.StockLevelKey { return movement.Key })
+	if err := CreateMissingLevels(tx, actor, keys); err != nil {
+		return nil, err
+	}
+	levels, err := LockLevels(tx, actor, keys)
+	if err != nil {
+		return nil, err
+	}
+	return ApplyMovements(tx, actor, levels, Change{Source: source, Movements: movements})
+}
+
+// saveLevels updates the locked rows in one statement.
 func saveLevels(tx *database.Transaction, changes []alert.LevelChange) error {
 	rows := lo.Map(changes, func(change alert.LevelChange, _ int) model.StockLevel { return change.After })
 	return database.InsertAll(tx.Clauses(clause.OnConflict{

@@ -5,7 +5,6 @@ import (
 	"fmt"
 
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"parwell.app/server/internal/apperror"
 	"parwell.app/server/internal/authorization"
@@ -41,7 +40,7 @@ func lockSelectedLevels(query *gorm.DB) (LockedLevels, error) {
 	// Every transaction locks in the same order, so that two with overlapping rows cannot deadlock.
 	rows, err := database.FindAll[model.StockLevelDetail](query.
 		Order("stock_levels.location_id, stock_levels.variant_id").
-		Clauses(clause.Locking{Strength: "NO KEY UPDATE", Table: clause.Table{Name: "stock_levels"}}))
+		Scopes(database.LockForUpdate("stock_levels")))
 	if err != nil {
 		return nil, err
 	}

@@ -13,8 +13,8 @@ type Movement struct {
 	Key model.StockLevelKey
 	// Quantity is signed and not 0.
 	Quantity int
-	// Value is the signed change in value. When nil, the level's moving average applies.
-	Value              *decimal.Decimal
+	// Price is the signed amount that the units are worth. When nil, the level's moving average applies.
+	Price              *decimal.Decimal
 	Reason             model.MovementReason
 	Note               string
 	LotID              *uuid.UUID
@@ -31,15 +31,24 @@ func BuildCountMovement(level *model.StockLevelDetail, count int) (Movement, boo
 	return movement, movement.Quantity != 0
 }
 
-// calculateValue returns the signed value of movement. Prorating the level's total, and not multiplying
+// calculatePrice returns the signed amount of movement. Prorating the level's total, and not multiplying
 // a rounded average, makes the last unit take exactly the value that remains.
-func calculateValue(currency money.Currency, level *model.StockLevelDetail, movement Movement) decimal.Decimal {
+func calculatePrice(currency money.Currency, level *model.StockLevelDetail, movement Movement) decimal.Decimal {
 	switch {
-	case movement.Value != nil:
-		return *movement.Value
+	case movement.Price != nil:
+		return *movement.Price
 	case level.OnHand == 0:
 		return currency.Multiply(level.UnitCost, movement.Quantity)
 	default:
 		return currency.Prorate(level.Value, movement.Quantity, level.OnHand)
 	}
+}
+
+// limitToRemainingValue returns the change in the level's value for a movement at price. It is the price,
+// unless that would leave a negative value or value without units; then it is all that remains.
+func limitToRemainingValue(level *model.StockLevelDetail, quantity int, price decimal.Decimal) decimal.Decimal {
+	if level.OnHand+quantity == 0 || level.Value.Add(price).IsNegative() {
+		return level.Value.Neg()
+	}
+	return price
 }

@@ -6,6 +6,7 @@ import (
 
 	"parwell.app/server/internal/alert"
 	"parwell.app/server/internal/authorization"
+	"parwell.app/server/internal/journal"
 	"parwell.app/server/internal/model"
 )
 
@@ -21,6 +22,7 @@ type pendingChange struct {
 	changedKeys     []model.StockLevelKey
 	movements       []model.StockMovement
 	activityEntries []model.ActivityEntry
+	journalEntries  []journal.Entry
 }
 
 func (p *pendingChange) addMovement(movement Movement) error {
@@ -37,7 +39,8 @@ func (p *pendingChange) addMovement(movement Movement) error {
 	if onHandAfter > MaxQuantity {
 		return ErrQuantityTooLarge
 	}
-	value := calculateValue(p.actor.Currency, level, movement)
+	price := calculatePrice(p.actor.Currency, level, movement)
+	value := limitToRemainingValue(level, movement.Quantity, price)
 	level.OnHand, level.Value = onHandAfter, level.Value.Add(value)
 	level.MovementCount++
 
@@ -49,10 +52,15 @@ func (p *pendingChange) addMovement(movement Movement) error {
 		SourceType: p.source.Type, SourceID: p.source.ID, SourceLabel: p.source.Label,
 		ReversedMovementID: movement.ReversedMovementID, At: p.now,
 	})
+	p.addPostings(level, movement, price, value)
 	entry := p.buildActivityEntry(level, "adjusted", "onHand", onHandBefore, onHandAfter)
 	entry.Reason, entry.Note = string(movement.Reason), movement.Note
 	if movement.ReversedMovementID != nil {
 		entry.Action = "adjustment_undone"
+	}
+	if movement.Reason == model.ReasonTransferLoss {
+		// A loss is an adjustment in its own right, so it is never hidden behind its transfer's entry.
+		entry.IsDetail = false
 	}
 	p.activityEntries = append(p.activityEntries, entry)
 	return nil

@@ -34,11 +34,11 @@ func UndoMovement(ctx context.Context, db *database.Database, actor authorizatio
 		if err := authorizeUndo(actor, *original, reversalCount > 0, tx.Now); err != nil {
 			return nil, err
 		}
-		if !keepsValueConsistent(levels[key], *original) {
+		if !canReverseValue(levels[key], *original) {
 			return nil, ErrUndoUnavailable
 		}
 		return applyAdjustment(tx, actor, levels, Movement{
-			Key: key, Quantity: -original.Quantity, Value: new(original.Value.Neg()),
+			Key: key, Quantity: -original.Quantity, Price: new(original.Value.Neg()),
 			Reason: original.Reason, LotID: original.LotID, ReversedMovementID: &original.ID,
 		})
 	})
@@ -55,16 +55,9 @@ func authorizeUndo(actor authorization.Actor, movement model.StockMovement, isRe
 	return nil
 }
 
-// keepsValueConsistent is false when later movements changed the average so much that reversing an addition
-// would leave a negative value, or value without units. ApplyMovements reports a shortage of units.
-func keepsValueConsistent(level *model.StockLevelDetail, original model.StockMovement) bool {
-	onHandAfter, valueAfter := level.OnHand-original.Quantity, level.Value.Sub(original.Value)
-	switch {
-	case onHandAfter < 0:
-		return true
-	case onHandAfter == 0:
-		return valueAfter.IsZero()
-	default:
-		return !valueAfter.IsNegative()
-	}
+// canReverseValue is false when later movements changed the average so much that the level cannot give back
+// exactly the value of an addition. A shortage of units is left for ApplyMovements to report.
+func canReverseValue(level *model.StockLevelDetail, original model.StockMovement) bool {
+	price := original.Value.Neg()
+	return level.OnHand < original.Quantity || limitToRemainingValue(level, -original.Quantity, price).Equal(price)
 }
