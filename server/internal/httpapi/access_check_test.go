@@ -97,7 +97,7 @@ func (c *accessCheck) verifyOtherLocation() {
 func (c *accessCheck) verifyEntitledCaller() {
 	for _, screen := range lo.CoalesceSliceOrEmpty(c.screens, []model.Screen{model.ScreenReports}) {
 		request := c.prepareRequest()
-		c.scene.setMemberGrants(c.scene.buildGrants(c.level, screen))
+		c.scene.setMemberGrants(c.scene.buildGrants(c.level, append([]model.Screen{screen}, c.additionalScreens...)...))
 		user := cmp.Or(request.entitledUser, c.scene.caller)
 		if c.level == levelPublic {
 			user = nil

@@ -1,6 +1,8 @@
 package httpapi_test
 
 import (
+	"regexp"
+
 	"github.com/stretchr/testify/require"
 
 	"parwell.app/server/internal/model"
@@ -13,6 +15,14 @@ func init() {
 			level: levelPublic,
 			prepare: func(s *accessScene) accessRequest {
 				return accessRequest{body: testfixture.JSON{"email": s.caller.Email}}
+			},
+		},
+		"resetPassword": {
+			level: levelPublic,
+			prepare: func(s *accessScene) accessRequest {
+				require.NoError(s.T, s.App.Accounts.RequestPasswordReset(s.Ctx, s.caller.Email, "client"))
+				code := regexp.MustCompile(`\b[0-9A-Z]{4}-[0-9A-Z]{4}\b`).FindString(s.DeliverMail()[0].Text)
+				return accessRequest{body: testfixture.JSON{"email": s.caller.Email, "code": code, "newPassword": "another password"}}
 			},
 		},
 		"leaveOrganization": {

@@ -15,7 +15,8 @@ import (
 	"parwell.app/server/internal/testfixture"
 )
 
-// Markers identify foreign data in a response. Put one in each name that a case stores.
+// Markers identify foreign data in a response. Put one in each name that a case stores:
+// organizationMarker when every member may read the name, and siteMarker when only members of the site may.
 const (
 	organizationMarker = "Private"
 	siteMarker         = "Confidential"
@@ -41,7 +42,7 @@ type accessScene struct {
 func newAccessScene(t *testing.T, testCase accessCase) *accessScene {
 	t.Helper()
 	f := testfixture.New(t)
-	scene := &accessScene{Fixture: f, siteID: f.CreateLocation(siteMarker + " site"), categoryID: f.CreateCategory(organizationMarker + " category")}
+	scene := &accessScene{Fixture: f, siteID: f.CreateLocation(organizationMarker + " site"), categoryID: f.CreateCategory(organizationMarker + " category")}
 	scene.member = f.CreateStaff(scene.siteID)
 	scene.colleague = f.CreateMember(siteMarker+" colleague", scene.buildGrants(levelStaff, model.AllScreens...))
 	scene.level = f.CreateItem(testfixture.Item{

@@ -48,14 +48,14 @@ func init() {
 			},
 		},
 		"createInvitation": {
-			level: levelAdmin, screens: []model.Screen{model.ScreenUsers},
+			level: levelAdmin, screens: []model.Screen{model.ScreenUsers}, additionalScreens: []model.Screen{model.ScreenInventory},
 			otherOrganization: http.StatusNotFound, otherLocation: http.StatusForbidden,
 			prepare: func(s *accessScene) accessRequest {
 				return accessRequest{body: buildSiteInvitation(s, "pat@example.test")}
 			},
 		},
 		"resendInvitation": {
-			level: levelAdmin, screens: []model.Screen{model.ScreenUsers},
+			level: levelAdmin, screens: []model.Screen{model.ScreenUsers}, additionalScreens: []model.Screen{model.ScreenInventory},
 			otherOrganization: http.StatusNotFound, otherLocation: http.StatusForbidden,
 			prepare: prepareSiteInvitationRequest,
 		},

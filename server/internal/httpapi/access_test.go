@@ -44,6 +44,8 @@ type accessCase struct {
 	level accessLevel
 	// screens is satisfied by any one of its elements. When it is empty, no screen is needed.
 	screens []model.Screen
+	// additionalScreens are needed by this case's request besides, such as the screens that an invitation grants.
+	additionalScreens []model.Screen
 	// otherOrganization is the outcome for another organization's owner, or at levelUser for another user.
 	otherOrganization accessOutcome
 	// otherLocation is the outcome for the caller once assigned to another location. levelOwner has none.
