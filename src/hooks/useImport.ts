@@ -13,6 +13,7 @@ import { serializeMultipartBody } from '@/services/api/serializeMultipartBody';
 import type { PickedDocument } from '@/services/device/DeviceServices';
 
 export const BYTES_PER_MEGABYTE = 1024 * 1024;
+const TIMEOUT_MS_PER_MEGABYTE = 60_000;
 
 /** An uploaded file with the server's latest preview of it. */
 export interface ImportUpload {
@@ -20,9 +21,11 @@ export interface ImportUpload {
   preview: ImportPreview;
 }
 
-/** Adds the usual timeout once per full megabyte, since the work grows with the file. */
+/** Extends the usual timeout in proportion to the file, because a timeout cancels the commit. */
 function getTimeout({ sizeInBytes = 0 }: PickedDocument): number {
-  return REQUEST_TIMEOUT_MS * (1 + Math.floor(sizeInBytes / BYTES_PER_MEGABYTE));
+  return (
+    REQUEST_TIMEOUT_MS + Math.round((sizeInBytes / BYTES_PER_MEGABYTE) * TIMEOUT_MS_PER_MEGABYTE)
+  );
 }
 
 export function useCreateImport() {
