@@ -46,7 +46,7 @@ func TestCommitWithRowErrorWritesNothing(t *testing.T) {
 	_, err := fixture.commitUpload(fixture.uploadFile(partlyValidCSV).ID, importer.Options{})
 
 	require.ErrorIs(t, err, importer.ErrInvalidRows)
-	assert.ErrorContains(t, err, "Row 3, Qty")
+	require.ErrorContains(t, err, "Row 3, Qty")
 	assert.Zero(t, fixture.CountRows("variants"))
 }
 
