@@ -1,4 +1,4 @@
-// Command dev runs the Parwell API for development, with public secrets and demo data.
+// Command dev runs the Parwell API for development, with public secrets, fake services and demo data.
 package main
 
 import (
@@ -27,6 +27,12 @@ var defaultSettings = map[string]string{
 	"PASSWORD_COST":         "4",
 	"ADDRESS_ATTEMPT_LIMIT": "1000000",
 	"ALLOWED_ORIGINS":       "*",
+	"MAIL_FROM":             "Parwell <no-reply@parwell.test>",
+	"QUEUE_POLL_INTERVAL":   "200ms",
+	"OUTBOX_SCAN_INTERVAL":  "5s",
+	// The first five attempts of a delivery take about 5 seconds.
+	"RETRY_DELAY":     "250ms",
+	"MAX_RETRY_DELAY": "5s",
 }
 
 func main() {
@@ -41,6 +47,11 @@ func runServer() error {
 	defer stop()
 	settings := maps.Clone(defaultSettings)
 	maps.Copy(settings, env.ToMap(os.Environ()))
+	fakes, err := startFakes(ctx, settings)
+	if err != nil {
+		return err
+	}
+	defer fakes.close()
 	config, err := application.ParseConfig(settings)
 	if err != nil {
 		return err
@@ -49,7 +60,7 @@ func runServer() error {
 		return err
 	}
 	logger := slog.New(slog.NewTextHandler(os.Stderr, nil))
-	app, err := application.New(ctx, config, application.Dependencies{Logger: logger, Now: time.Now})
+	app, err := application.New(ctx, config, application.Dependencies{Logger: logger, Now: time.Now, AllowPlainLoopbackSMTP: true})
 	if err != nil {
 		return err
 	}
@@ -58,6 +69,6 @@ func runServer() error {
 			return errors.Join(err, app.Close())
 		}
 	}
-	app.Handler = addMemberRoute(app)
+	app.Handler = addFakeRoutes(addMemberRoute(app), fakes)
 	return errors.Join(app.Run(ctx), app.Close())
 }

@@ -12,6 +12,9 @@ import (
 	"parwell.app/server/internal/database"
 	"parwell.app/server/internal/encryption"
 	"parwell.app/server/internal/httpapi"
+	"parwell.app/server/internal/mail"
+	"parwell.app/server/internal/team"
+	"parwell.app/server/internal/worker"
 	"parwell.app/server/migrations"
 )
 
@@ -19,19 +22,25 @@ import (
 type Dependencies struct {
 	Logger *slog.Logger
 	Now    func() time.Time
+	// AllowPlainLoopbackSMTP permits mail without TLS to a loopback address. No setting turns it on.
+	AllowPlainLoopbackSMTP bool
 }
 
 // Application is a wired server on a migrated database.
 type Application struct {
-	Database *database.Database
-	Accounts *account.Service
-	Handler  http.Handler
+	Database    *database.Database
+	Accounts    *account.Service
+	Invitations team.Invitations
+	Mail        *mail.Outbox
+	Handler     http.Handler
+	Worker      *worker.Worker
 
 	config Config
 	logger *slog.Logger
 }
 
-// New connects to the database, applies pending migrations and builds the API.
+// New connects to the database, applies pending migrations and builds the API and the worker.
+// It connects to neither Redis nor the mail server.
 func New(ctx context.Context, config Config, dependencies Dependencies) (*Application, error) {
 	db, err := database.Open(database.Options{URL: config.DatabaseURL, MaxConnections: config.DatabaseMaxConnections, Now: dependencies.Now})
 	if err != nil {
@@ -41,25 +50,38 @@ func New(ctx context.Context, config Config, dependencies Dependencies) (*Applic
 	if err := migrations.Apply(ctx, db.Pool()); err != nil {
 		return nil, errors.Join(err, app.Close())
 	}
-	if err := app.wireServices(); err != nil {
+	if err := app.wireServices(dependencies); err != nil {
 		return nil, errors.Join(err, app.Close())
 	}
 	return app, nil
 }
 
-func (a *Application) wireServices() error {
+func (a *Application) wireServices(dependencies Dependencies) error {
 	keyring, err := encryption.NewKeyring(a.config.EncryptionSecret)
 	if err != nil {
 		return err
 	}
-	a.Accounts, err = account.NewService(a.Database, account.Options{
-		TokenSecret: a.config.TokenSecret, PasswordCost: a.config.PasswordCost, AddressAttemptLimit: a.config.AddressAttemptLimit,
+	sender, err := mail.NewSMTPSender(mail.SMTPOptions{
+		Host: a.config.SMTPHost, Port: a.config.SMTPPort, Username: a.config.SMTPUsername, Password: a.config.SMTPPassword,
+		From: a.config.MailFrom, AllowPlainLoopback: dependencies.AllowPlainLoopbackSMTP,
 	})
 	if err != nil {
 		return err
 	}
+	a.Mail = &mail.Outbox{Database: a.Database, Keyring: keyring, Sender: sender, Logger: a.logger}
+	a.Invitations = team.Invitations{Database: a.Database, Keyring: keyring, Mail: a.Mail}
+	a.Accounts, err = account.NewService(a.Database, account.Options{
+		TokenSecret: a.config.TokenSecret, PasswordCost: a.config.PasswordCost, AddressAttemptLimit: a.config.AddressAttemptLimit,
+		Keyring: keyring, Mail: a.Mail,
+	})
+	if err != nil {
+		return err
+	}
+	if a.Worker, err = a.newWorker(); err != nil {
+		return err
+	}
 	a.Handler, err = httpapi.NewRouter(httpapi.Options{
-		Database: a.Database, Accounts: a.Accounts, Keyring: keyring, Logger: a.logger,
+		Database: a.Database, Accounts: a.Accounts, Invitations: a.Invitations, Keyring: keyring, Logger: a.logger,
 		TrustedProxies: a.config.TrustedProxies, AllowedOrigins: a.config.AllowedOrigins,
 	})
 	return err

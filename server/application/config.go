@@ -1,7 +1,9 @@
 package application
 
 import (
+	"errors"
 	"fmt"
+	"time"
 
 	"github.com/caarlos0/env/v11"
 )
@@ -21,6 +23,20 @@ type Config struct {
 	AddressAttemptLimit    int      `env:"ADDRESS_ATTEMPT_LIMIT" envDefault:"300"`
 	TrustedProxies         []string `env:"TRUSTED_PROXIES"`
 	AllowedOrigins         []string `env:"ALLOWED_ORIGINS"`
+
+	RedisURL           string        `env:"REDIS_URL,notEmpty"`
+	QueueName          string        `env:"QUEUE_NAME" envDefault:"parwell"`
+	QueuePollInterval  time.Duration `env:"QUEUE_POLL_INTERVAL" envDefault:"1s"`
+	OutboxScanInterval time.Duration `env:"OUTBOX_SCAN_INTERVAL" envDefault:"30s"`
+	// RetryDelay is the delay after a delivery's first failure. It doubles with each further one, up to MaxRetryDelay.
+	RetryDelay    time.Duration `env:"RETRY_DELAY" envDefault:"15s"`
+	MaxRetryDelay time.Duration `env:"MAX_RETRY_DELAY" envDefault:"5m"`
+
+	SMTPHost     string `env:"SMTP_HOST,notEmpty"`
+	SMTPPort     int    `env:"SMTP_PORT" envDefault:"587"`
+	SMTPUsername string `env:"SMTP_USERNAME"`
+	SMTPPassword string `env:"SMTP_PASSWORD"`
+	MailFrom     string `env:"MAIL_FROM,notEmpty"`
 }
 
 // ParseConfig reads the settings from environment, which maps variable names to values.
@@ -31,6 +47,9 @@ func ParseConfig(environment map[string]string) (Config, error) {
 	}
 	if len(config.TokenSecret) < minSecretLength || len(config.EncryptionSecret) < minSecretLength {
 		return Config{}, fmt.Errorf("TOKEN_SECRET and ENCRYPTION_SECRET must each have at least %d characters", minSecretLength)
+	}
+	if min(config.QueuePollInterval, config.OutboxScanInterval, config.RetryDelay, config.MaxRetryDelay) <= 0 {
+		return Config{}, errors.New("QUEUE_POLL_INTERVAL, OUTBOX_SCAN_INTERVAL, RETRY_DELAY and MAX_RETRY_DELAY must be positive")
 	}
 	return config, nil
 }

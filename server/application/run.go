@@ -7,12 +7,21 @@ import (
 	"net/http"
 	"strconv"
 	"time"
+
+	"golang.org/x/sync/errgroup"
 )
 
 const shutdownTimeout = 20 * time.Second
 
-// Run serves Handler until ctx is canceled, then waits for the requests in progress.
+// Run serves Handler and runs Worker until ctx is canceled or either fails, then waits for the work in progress.
 func (a *Application) Run(ctx context.Context) error {
+	group, groupCtx := errgroup.WithContext(ctx)
+	group.Go(func() error { return a.serveHTTP(groupCtx) })
+	group.Go(func() error { return a.Worker.Run(groupCtx) })
+	return group.Wait()
+}
+
+func (a *Application) serveHTTP(ctx context.Context) error {
 	address := net.JoinHostPort(a.config.Host, strconv.Itoa(a.config.Port))
 	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", address)
 	if err != nil {

@@ -3,12 +3,8 @@ package account
 import (
 	"cmp"
 	"context"
-	"errors"
 	"fmt"
 	"strings"
-
-	"github.com/google/uuid"
-	"gorm.io/gorm"
 
 	"parwell.app/server/internal/activity"
 	"parwell.app/server/internal/apperror"
@@ -22,6 +18,8 @@ import (
 
 // ErrAlreadyMember is returned when a user who belongs to an organization would join a second one.
 var ErrAlreadyMember = apperror.New(apperror.KindConflict, "already_member", "You already belong to an organization.")
+
+var errUnknownTimeZone = apperror.NewFieldError("timeZone", "Choose a time zone from the list.")
 
 var ownerGrants = model.Grants{
 	Role:        model.RoleOwner,
@@ -48,7 +46,7 @@ func CreateOrganization(ctx context.Context, db *database.Database, actor author
 		return nil, apperror.NewFieldError("currency", "Choose a currency from the list.")
 	}
 	if !calendar.IsValidTimeZone(organization.TimeZone) {
-		return nil, apperror.NewFieldError("timeZone", "Choose a time zone from the list.")
+		return nil, errUnknownTimeZone
 	}
 	return database.RunInTransaction(ctx, db, func(tx *database.Transaction) (*model.Organization, error) {
 		organization.CreatedAt = tx.Now
@@ -60,12 +58,9 @@ func CreateOrganization(ctx context.Context, db *database.Database, actor author
 			return nil, err
 		}
 		actor.OrgID, actor.MemberID, actor.Grants = organization.ID, owner.ID, owner.Grants
-		err = activity.AppendEntry(tx, actor, model.ActivityEntry{
-			EntityType: model.EntityOrganization, EntityID: organization.ID.String(), EntityName: organization.Name,
-			Action: activity.ActionCreated,
-			After:  model.Fields{"name": organization.Name, "currency": organization.Currency, "timeZone": organization.TimeZone},
-		})
-		if err != nil {
+		entry := newOrganizationEntry(organization, activity.ActionCreated)
+		entry.After = describeOrganization(organization)
+		if err := activity.AppendEntry(tx, actor, entry); err != nil {
 			return nil, err
 		}
 		_, err = location.CreateLocation(database.WithTransaction(ctx, tx), db, actor, input.FirstLocation, nil)
@@ -73,20 +68,40 @@ func CreateOrganization(ctx context.Context, db *database.Database, actor author
 	})
 }
 
-// InsertMember makes a user an active member of an organization.
-func InsertMember(tx *database.Transaction, orgID, userID uuid.UUID, grants model.Grants) (*model.Member, error) {
-	user, err := database.FindOne[model.User](tx.Where("id = ?", userID))
-	if err != nil {
-		return nil, err
+// OrganizationChanges holds new values. An empty field stays as it is.
+type OrganizationChanges struct {
+	Name     string
+	TimeZone string
+}
+
+// UpdateOrganization changes the name or time zone of the actor's organization.
+func UpdateOrganization(ctx context.Context, db *database.Database, actor authorization.Actor, changes OrganizationChanges) (*model.Organization, error) {
+	if changes.TimeZone != "" && !calendar.IsValidTimeZone(changes.TimeZone) {
+		return nil, errUnknownTimeZone
 	}
-	member := &model.Member{
-		ID: model.NewID(), OrgID: orgID, UserID: &user.ID, Email: user.Email, DisplayName: user.DisplayName,
-		Grants: grants, Active: true, CreatedAt: tx.Now,
+	return database.RunInTransaction(ctx, db, func(tx *database.Transaction) (*model.Organization, error) {
+		organization, err := database.FindOne[model.Organization](tx.Clauses(rowLock).Where("id = ?", actor.OrgID))
+		if err != nil {
+			return nil, err
+		}
+		before := describeOrganization(organization)
+		organization.Name = cmp.Or(strings.TrimSpace(changes.Name), organization.Name)
+		organization.TimeZone = cmp.Or(changes.TimeZone, organization.TimeZone)
+		if err := tx.Select("name", "time_zone").Updates(organization).Error; err != nil {
+			return nil, fmt.Errorf("update organization %s: %w", organization.ID, err)
+		}
+		entry := newOrganizationEntry(organization, activity.ActionUpdated)
+		entry.Before, entry.After = before, describeOrganization(organization)
+		return organization, activity.AppendUpdate(tx, actor, entry)
+	})
+}
+
+func newOrganizationEntry(organization *model.Organization, action string) model.ActivityEntry {
+	return model.ActivityEntry{
+		EntityType: model.EntityOrganization, EntityID: organization.ID.String(), EntityName: organization.Name, Action: action,
 	}
-	if err := tx.Create(member).Error; errors.Is(err, gorm.ErrDuplicatedKey) {
-		return nil, ErrAlreadyMember
-	} else if err != nil {
-		return nil, fmt.Errorf("insert member for user %s in organization %s: %w", userID, orgID, err)
-	}
-	return member, nil
+}
+
+func describeOrganization(organization *model.Organization) model.Fields {
+	return model.Fields{"name": organization.Name, "currency": organization.Currency, "timeZone": organization.TimeZone}
 }

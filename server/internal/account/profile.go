@@ -2,7 +2,10 @@ package account
 
 import (
 	"context"
+	"fmt"
+	"strings"
 
+	"parwell.app/server/internal/activity"
 	"parwell.app/server/internal/authorization"
 	"parwell.app/server/internal/database"
 	"parwell.app/server/internal/model"
@@ -32,4 +35,29 @@ func GetProfile(ctx context.Context, db *database.Database, actor authorization.
 		return nil, err
 	}
 	return &profile, nil
+}
+
+// RenameUser sets the actor's name, on their user and on their membership.
+func RenameUser(ctx context.Context, db *database.Database, actor authorization.Actor, displayName string) (*model.User, error) {
+	displayName = strings.TrimSpace(displayName)
+	return database.RunInTransaction(ctx, db, func(tx *database.Transaction) (*model.User, error) {
+		user, err := LockUser(tx, actor.UserID)
+		if err != nil {
+			return nil, err
+		}
+		if err := tx.Model(user).Update("display_name", displayName).Error; err != nil {
+			return nil, fmt.Errorf("rename user %s: %w", user.ID, err)
+		}
+		member, err := findMembership(tx, user.ID)
+		if member == nil {
+			return user, err
+		}
+		before := model.Fields{"displayName": member.DisplayName}
+		if err := tx.Model(member).Update("display_name", displayName).Error; err != nil {
+			return nil, fmt.Errorf("rename member %s: %w", member.ID, err)
+		}
+		entry := NewMemberEntry(member, activity.ActionUpdated)
+		entry.Before, entry.After = before, model.Fields{"displayName": displayName}
+		return user, activity.AppendUpdate(tx, NewMemberActor(member), entry)
+	})
 }

@@ -1,4 +1,4 @@
-// Package account manages users, their sessions and the creation of organizations.
+// Package account manages users, their sessions and passwords, and the life cycle of organizations.
 package account
 
 import (
@@ -9,6 +9,8 @@ import (
 	"golang.org/x/crypto/bcrypt"
 
 	"parwell.app/server/internal/database"
+	"parwell.app/server/internal/encryption"
+	"parwell.app/server/internal/mail"
 )
 
 // Options configures a Service.
@@ -17,8 +19,11 @@ type Options struct {
 	TokenSecret string
 	// PasswordCost is bcrypt's work factor.
 	PasswordCost int
-	// AddressAttemptLimit bounds the sign-ups and sign-ins from one network address in each attemptWindow.
+	// AddressAttemptLimit bounds the requests without a token from one network address in each attemptWindow.
 	AddressAttemptLimit int
+	// Keyring digests reset codes.
+	Keyring *encryption.Keyring
+	Mail    *mail.Outbox
 }
 
 // Service holds the use cases that need the server's secrets.

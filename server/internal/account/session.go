@@ -66,6 +66,39 @@ func (s *Service) SignOut(ctx context.Context, actor authorization.Actor) error 
 	return nil
 }
 
+// SignOutEverywhere revokes every session of the actor, including the current one.
+func (s *Service) SignOutEverywhere(ctx context.Context, actor authorization.Actor) error {
+	return database.RunWithoutResult(ctx, s.db, func(tx *database.Transaction) error {
+		if _, err := LockUser(tx, actor.UserID); err != nil {
+			return err
+		}
+		if err := RevokeSessions(tx, actor.UserID); err != nil {
+			return err
+		}
+		return appendAccountEntry(tx, actor.UserID, "signed_out_everywhere")
+	})
+}
+
+// RevokeSessions deletes every session of a user.
+func RevokeSessions(tx *database.Transaction, userID uuid.UUID) error {
+	return revokeOtherSessions(tx, userID, uuid.Nil)
+}
+
+func revokeOtherSessions(tx *database.Transaction, userID, keptSessionID uuid.UUID) error {
+	if err := tx.Delete(&model.Session{}, "user_id = ? AND id <> ?", userID, keptSessionID).Error; err != nil {
+		return fmt.Errorf("delete sessions of user %s: %w", userID, err)
+	}
+	return nil
+}
+
+// DeleteExpiredSessions deletes the sessions whose token has expired.
+func DeleteExpiredSessions(ctx context.Context, db *database.Database) error {
+	if err := db.Query(ctx).Delete(&model.Session{}, "expires_at <= ?", db.Now()).Error; err != nil {
+		return fmt.Errorf("delete expired sessions: %w", err)
+	}
+	return nil
+}
+
 func (s *Service) createSession(tx *database.Transaction, userID uuid.UUID) (string, error) {
 	session := model.Session{ID: model.NewID(), UserID: userID, CreatedAt: tx.Now, ExpiresAt: tx.Now.Add(sessionLifetime)}
 	if err := tx.Create(&session).Error; err != nil {

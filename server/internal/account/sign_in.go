@@ -60,32 +60,53 @@ func (s *Service) SignUp(ctx context.Context, credentials Credentials, displayNa
 
 // SignIn checks credentials and returns a session token.
 func (s *Service) SignIn(ctx context.Context, credentials Credentials) (string, error) {
-	email := NormalizeEmail(credentials.Email)
-	failureLimits := []ratelimit.Limit{
-		{Key: "sign-in:" + email + " " + credentials.ClientAddress, MaxAttempts: maxFailuresPerEmailAndAddress, Window: attemptWindow},
-		{Key: "sign-in:" + email, MaxAttempts: maxFailuresPerEmail, Window: attemptWindow},
-	}
-	allLimits := append([]ratelimit.Limit{s.getAddressLimit(credentials.ClientAddress)}, failureLimits...)
-	if err := ratelimit.RecordAttempt(ctx, s.db, allLimits...); err != nil {
-		return "", err
-	}
-	user, err := s.verifyPassword(ctx, email, credentials.Password)
+	return s.startSession(ctx, credentials, func(_ *database.Transaction, member *model.Member) error {
+		if !member.Active {
+			return ErrMemberDeactivated
+		}
+		return nil
+	})
+}
+
+// startSession checks credentials and returns a session token.
+// handleMembership runs first, in the same transaction, when the user belongs to an organization.
+func (s *Service) startSession(ctx context.Context, credentials Credentials, handleMembership func(*database.Transaction, *model.Member) error) (string, error) {
+	verifiedUser, err := s.verifyCredentials(ctx, credentials)
 	if err != nil {
 		return "", err
 	}
-	if err := ratelimit.ResetAttempts(ctx, s.db, failureLimits...); err != nil {
-		return "", err
-	}
 	return database.RunInTransaction(ctx, s.db, func(tx *database.Transaction) (string, error) {
-		inactiveCount, err := database.CountRows(tx.Table("members").Where("user_id = ? AND NOT active", user.ID))
+		user, err := LockUser(tx, verifiedUser.ID)
 		if err != nil {
 			return "", err
 		}
-		if inactiveCount > 0 {
-			return "", ErrMemberDeactivated
+		// A reset that committed while bcrypt ran must not be followed by a session for the old password.
+		if user.PasswordHash != verifiedUser.PasswordHash {
+			return "", ErrInvalidCredentials
+		}
+		member, err := findMembership(tx, user.ID)
+		if member != nil {
+			err = handleMembership(tx, member)
+		}
+		if err != nil {
+			return "", err
 		}
 		return s.createSession(tx, user.ID)
 	})
+}
+
+func (s *Service) verifyCredentials(ctx context.Context, credentials Credentials) (*model.User, error) {
+	email := NormalizeEmail(credentials.Email)
+	failureLimits := getSignInLimits(email, credentials.ClientAddress)
+	allLimits := append([]ratelimit.Limit{s.getAddressLimit(credentials.ClientAddress)}, failureLimits...)
+	if err := ratelimit.RecordAttempt(ctx, s.db, allLimits...); err != nil {
+		return nil, err
+	}
+	user, err := s.verifyPassword(ctx, email, credentials.Password)
+	if err != nil {
+		return nil, err
+	}
+	return user, ratelimit.ResetAttempts(ctx, s.db, failureLimits...)
 }
 
 func (s *Service) verifyPassword(ctx context.Context, email, password string) (*model.User, error) {
@@ -105,4 +126,11 @@ func (s *Service) verifyPassword(ctx context.Context, email, password string) (*
 
 func (s *Service) getAddressLimit(clientAddress string) ratelimit.Limit {
 	return ratelimit.Limit{Key: "address:" + clientAddress, MaxAttempts: s.options.AddressAttemptLimit, Window: attemptWindow}
+}
+
+func getSignInLimits(email, clientAddress string) []ratelimit.Limit {
+	return []ratelimit.Limit{
+		{Key: "sign-in:" + email + " " + clientAddress, MaxAttempts: maxFailuresPerEmailAndAddress, Window: attemptWindow},
+		{Key: "sign-in:" + email, MaxAttempts: maxFailuresPerEmail, Window: attemptWindow},
+	}
 }

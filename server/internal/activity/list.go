@@ -15,6 +15,9 @@ import (
 // sharedEntityTypes belong to the whole organization, so every member may see their entries.
 var sharedEntityTypes = model.TextArray[model.EntityType]{model.EntityProduct, model.EntityCategory, model.EntityImport}
 
+// teamEntityTypes hold addresses and grants, so only admins and the member concerned may see their entries.
+var teamEntityTypes = model.TextArray[model.EntityType]{model.EntityMember, model.EntityInvitation}
+
 // Entry is an activity entry with the names that it refers to.
 type Entry struct {
 	model.ActivityEntry
@@ -60,6 +63,10 @@ func restrictToVisible(actor authorization.Actor) func(*gorm.DB) *gorm.DB {
 	return func(query *gorm.DB) *gorm.DB {
 		if actor.IsOwner() {
 			return query
+		}
+		if !actor.IsAdmin() {
+			query = query.Where("(activity_entries.entity_type <> ALL(?) OR activity_entries.entity_id = ?)",
+				teamEntityTypes, actor.MemberID.String())
 		}
 		return query.Where(`(activity_entries.location_ids && ?
 			OR (activity_entries.location_ids = '{}' AND activity_entries.entity_type = ANY(?)))`,

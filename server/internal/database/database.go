@@ -28,6 +28,8 @@ type Database struct {
 	orm  *gorm.DB
 	pool *sql.DB
 	now  func() time.Time
+
+	committedDeliveries chan Delivery
 }
 
 // Open connects to PostgreSQL and checks the connection.
@@ -49,7 +51,7 @@ func Open(options Options) (*Database, error) {
 	pool.SetMaxOpenConns(options.MaxConnections)
 	pool.SetMaxIdleConns(options.MaxConnections)
 	pool.SetConnMaxIdleTime(time.Minute)
-	return &Database{orm: orm, pool: pool, now: options.Now}, nil
+	return &Database{orm: orm, pool: pool, now: options.Now, committedDeliveries: make(chan Delivery, deliveryBufferSize)}, nil
 }
 
 // Query starts a statement in the transaction that ctx carries, or on the pool when it carries none.

@@ -12,6 +12,8 @@ import (
 type Transaction struct {
 	*gorm.DB
 	Now time.Time
+
+	deliveries []Delivery
 }
 
 type transactionKey struct{}
@@ -33,14 +35,17 @@ func RunInTransaction[T any](ctx context.Context, db *Database, run func(tx *Tra
 		return run(tx)
 	}
 	var result T
+	var tx *Transaction
 	err := db.orm.WithContext(ctx).Transaction(func(orm *gorm.DB) (err error) {
-		result, err = run(&Transaction{DB: orm, Now: db.Now()})
+		tx = &Transaction{DB: orm, Now: db.Now()}
+		result, err = run(tx)
 		return err
 	})
 	if err != nil {
 		var zero T
 		return zero, err
 	}
+	db.publishDeliveries(tx.deliveries)
 	return result, nil
 }
 

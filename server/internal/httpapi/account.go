@@ -40,13 +40,25 @@ func (h *handlers) GetMe(ctx context.Context, _ generated.GetMeRequestObject) (g
 		return nil, err
 	}
 	me := generated.GetMe200JSONResponse{
-		User:           generated.User{ID: profile.User.ID, Email: profile.User.Email, DisplayName: profile.User.DisplayName},
+		User:           presentUser(profile.User),
 		AllowedActions: authorization.ListAllowedOperations(actor),
 	}
 	if actor.IsMember() {
 		me.Member, me.Organization = new(presentMember(*profile.Member)), new(presentOrganization(profile.Organization))
 	}
 	return me, nil
+}
+
+func (h *handlers) UpdateProfile(ctx context.Context, request generated.UpdateProfileRequestObject) (generated.UpdateProfileResponseObject, error) {
+	user, err := account.RenameUser(ctx, h.db, getActor(ctx), request.Body.DisplayName)
+	if err != nil {
+		return nil, err
+	}
+	return generated.UpdateProfile200JSONResponse(presentUser(user)), nil
+}
+
+func (h *handlers) DeleteAccount(ctx context.Context, request generated.DeleteAccountRequestObject) (generated.DeleteAccountResponseObject, error) {
+	return generated.DeleteAccount204Response{}, h.accounts.DeleteAccount(ctx, getActor(ctx), request.Body.Password)
 }
 
 func (h *handlers) CreateOrganization(ctx context.Context, request generated.CreateOrganizationRequestObject) (generated.CreateOrganizationResponseObject, error) {
@@ -58,6 +70,19 @@ func (h *handlers) CreateOrganization(ctx context.Context, request generated.Cre
 		return nil, err
 	}
 	return generated.CreateOrganization201JSONResponse{OrganizationJSONResponse: generated.OrganizationJSONResponse(presentOrganization(organization))}, nil
+}
+
+func (h *handlers) UpdateOrganization(ctx context.Context, request generated.UpdateOrganizationRequestObject) (generated.UpdateOrganizationResponseObject, error) {
+	changes := account.OrganizationChanges{Name: lo.FromPtr(request.Body.Name), TimeZone: lo.FromPtr(request.Body.TimeZone)}
+	organization, err := account.UpdateOrganization(ctx, h.db, getActor(ctx), changes)
+	if err != nil {
+		return nil, err
+	}
+	return generated.UpdateOrganization200JSONResponse{OrganizationJSONResponse: generated.OrganizationJSONResponse(presentOrganization(organization))}, nil
+}
+
+func presentUser(user *model.User) generated.User {
+	return generated.User{ID: user.ID, Email: user.Email, DisplayName: user.DisplayName}
 }
 
 func presentMember(member model.Member) generated.Member {

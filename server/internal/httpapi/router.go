@@ -16,14 +16,16 @@ import (
 	"parwell.app/server/internal/encryption"
 	"parwell.app/server/internal/httpapi/generated"
 	"parwell.app/server/internal/idempotency"
+	"parwell.app/server/internal/team"
 )
 
 // Options holds what the handlers depend on.
 type Options struct {
-	Database *database.Database
-	Accounts *account.Service
-	Keyring  *encryption.Keyring
-	Logger   *slog.Logger
+	Database    *database.Database
+	Accounts    *account.Service
+	Invitations team.Invitations
+	Keyring     *encryption.Keyring
+	Logger      *slog.Logger
 	// TrustedProxies lists the addresses and networks whose X-Forwarded-For header is believed.
 	TrustedProxies []string
 	// AllowedOrigins lists the web origins that may call the API, or "*" for all. The native app needs none.
@@ -33,8 +35,9 @@ type Options struct {
 // handlers implements generated.StrictServerInterface, one file per feature.
 type handlers struct {
 	generated.StrictServerInterface
-	db       *database.Database
-	accounts *account.Service
+	db          *database.Database
+	accounts    *account.Service
+	invitations team.Invitations
 }
 
 // NewRouter returns the handler of the whole API.
@@ -61,9 +64,10 @@ func NewRouter(options Options) (http.Handler, error) {
 		authorizeRequest(options.Accounts),
 		readBody,
 		validateRequest,
+		limitGuesses(options.Database),
 		applyIdempotencyKey(idempotency.Store{Database: options.Database, Keyring: options.Keyring}),
 	)
-	registerHandlers(routes, &handlers{db: options.Database, accounts: options.Accounts})
+	registerHandlers(routes, &handlers{db: options.Database, accounts: options.Accounts, invitations: options.Invitations})
 	return engine, nil
 }
 

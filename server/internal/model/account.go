@@ -25,6 +25,14 @@ type Session struct {
 	ExpiresAt time.Time
 }
 
+// PasswordReset holds the latest reset code of an address.
+type PasswordReset struct {
+	Email        string `gorm:"primaryKey"`
+	CodeDigest   []byte
+	AttemptCount int
+	ExpiresAt    time.Time
+}
+
 // Organization is one business. Every other business row belongs to exactly one.
 type Organization struct {
 	ID                 uuid.UUID
@@ -34,6 +42,8 @@ type Organization struct {
 	AccountingEndpoint *string
 	AccountCodes       *AccountCodes `gorm:"serializer:json"`
 	CreatedAt          time.Time
+	// ClosedAt is set when the owner deletes their account, which leaves the organization without users.
+	ClosedAt *time.Time
 }
 
 // AccountCodes names the organization's accounts in its accounting system.

@@ -55,7 +55,8 @@ type Grants struct {
 	Permissions TextArray[Permission]
 }
 
-// Member is a user's place in one organization.
+// Member is a user's role and grants in one organization.
+// UserID is nil once the user has left or deleted their account; the row remains for the audit trail.
 type Member struct {
 	ID          uuid.UUID
 	OrgID       uuid.UUID
@@ -64,5 +65,6 @@ type Member struct {
 	DisplayName string
 	Grants
 	Active    bool
+	Version   int
 	CreatedAt time.Time
 }

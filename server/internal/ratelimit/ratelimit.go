@@ -58,6 +58,14 @@ func ResetAttempts(ctx context.Context, db *database.Database, limits ...Limit) 
 	return nil
 }
 
+// DeleteExpiredCounters deletes the counters whose window has ended.
+func DeleteExpiredCounters(ctx context.Context, db *database.Database) error {
+	if err := db.Query(ctx).Exec("DELETE FROM rate_limit_counters WHERE expires_at <= ?", db.Now()).Error; err != nil {
+		return fmt.Errorf("delete expired rate limit counters: %w", err)
+	}
+	return nil
+}
+
 func newRateLimitedError(remaining time.Duration) error {
 	message := "Too many attempts. Try again in a minute."
 	if remaining > time.Minute {

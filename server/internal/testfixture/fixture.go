@@ -9,6 +9,7 @@ import (
 	"testing"
 	"time"
 
+	"github.com/samber/lo"
 	"github.com/stretchr/testify/require"
 	"golang.org/x/crypto/bcrypt"
 
@@ -29,17 +30,27 @@ type Fixture struct {
 // New returns a fixture that is closed when the test ends.
 func New(t testing.TB) *Fixture {
 	t.Helper()
-	config, err := application.ParseConfig(map[string]string{
+	return NewWithSettings(t, nil)
+}
+
+// NewWithSettings is New with some of the server's settings replaced.
+// The fixture connects to Redis and the mail server only after StartWorker.
+func NewWithSettings(t testing.TB, settings map[string]string) *Fixture {
+	t.Helper()
+	config, err := application.ParseConfig(lo.Assign(map[string]string{
 		"DATABASE_URL":             CreateDatabase(t),
 		"DATABASE_MAX_CONNECTIONS": "8",
 		"TOKEN_SECRET":             strings.Repeat("t", 32),
 		"ENCRYPTION_SECRET":        strings.Repeat("e", 32),
 		"PASSWORD_COST":            strconv.Itoa(bcrypt.MinCost),
-	})
+		"REDIS_URL":                "redis://redis.invalid",
+		"SMTP_HOST":                "smtp.invalid",
+		"MAIL_FROM":                "Parwell <no-reply@parwell.test>",
+	}, settings))
 	require.NoError(t, err)
 	clock := &Clock{now: time.Date(2027, time.March, 10, 12, 0, 0, 0, time.UTC)}
 	logger := slog.New(slog.NewTextHandler(t.Output(), nil))
-	app, err := application.New(t.Context(), config, application.Dependencies{Logger: logger, Now: clock.Now})
+	app, err := application.New(t.Context(), config, application.Dependencies{Logger: logger, Now: clock.Now, AllowPlainLoopbackSMTP: true})
 	require.NoError(t, err)
 	t.Cleanup(func() { require.NoError(t, app.Close()) })
 

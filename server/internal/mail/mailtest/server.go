@@ -1,0 +1,130 @@
+// Package mailtest provides a loopback SMTP server. Only tests and the development server import it.
+package mailtest
+
+import (
+	"context"
+	"fmt"
+	"io"
+	"mime"
+	"net"
+	"slices"
+	"sync"
+
+	"github.com/emersion/go-smtp"
+	gomail "github.com/wneessen/go-mail"
+
+	"parwell.app/server/internal/mail"
+)
+
+// Host is the address that every Server listens on.
+const Host = "127.0.0.1"
+
+// Server accepts mail without TLS or authentication and keeps it in memory.
+type Server struct {
+	Port int
+
+	server         *smtp.Server
+	mutex          sync.Mutex
+	messages       []mail.Message
+	rejectionCode  int
+	rejectionCount int
+}
+
+// StartServer listens on a free port.
+func StartServer(ctx context.Context) (*Server, error) {
+	listener, err := new(net.ListenConfig).Listen(ctx, "tcp", net.JoinHostPort(Host, "0"))
+	if err != nil {
+		return nil, fmt.Errorf("listen for SMTP on %s: %w", Host, err)
+	}
+	address, _ := listener.Addr().(*net.TCPAddr)
+	fake := &Server{Port: address.Port}
+	fake.server = smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) { return &session{server: fake}, nil }))
+	fake.server.EnableSMTPUTF8 = true
+	// Serve returns once Close is called.
+	go func() { _ = fake.server.Serve(listener) }()
+	return fake, nil
+}
+
+// Close stops the server.
+func (s *Server) Close() error {
+	return s.server.Close()
+}
+
+// ListMessages returns the received messages, oldest first.
+func (s *Server) ListMessages() []mail.Message {
+	s.mutex.Lock()
+	defer s.mutex.Unlock()
+	return slices.Clone(s.messages)
+}
+
+// SetRejectionCode makes the server answer every recipient with this reply code. 0 accepts them again.
+func (s *Server) SetRejectionCode(code int) {
+	s.mutex.Lock()
+	defer s.mutex.Unlock()
+	s.rejectionCode = code
+}
+
+// CountRejections returns the number of recipients that the server has rejected.
+func (s *Server) CountRejections() int {
+	s.mutex.Lock()
+	defer s.mutex.Unlock()
+	return s.rejectionCount
+}
+
+// session implements smtp.Session.
+type session struct {
+	server    *Server
+	recipient string
+}
+
+func (*session) Reset()                               {}
+func (*session) Logout() error                        { return nil }
+func (*session) Mail(string, *smtp.MailOptions) error { return nil }
+
+func (s *session) Rcpt(recipient string, _ *smtp.RcptOptions) error {
+	s.server.mutex.Lock()
+	defer s.server.mutex.Unlock()
+	if s.server.rejectionCode != 0 {
+		s.server.rejectionCount++
+		return &smtp.SMTPError{Code: s.server.rejectionCode, Message: "Recipient rejected"}
+	}
+	s.recipient = recipient
+	return nil
+}
+
+func (s *session) Data(reader io.Reader) error {
+	message, err := parseMessage(reader)
+	if err != nil {
+		return err
+	}
+	message.To = s.recipient
+	s.server.mutex.Lock()
+	defer s.server.mutex.Unlock()
+	s.server.messages = append(s.server.messages, message)
+	return nil
+}
+
+func parseMessage(reader io.Reader) (mail.Message, error) {
+	parsed, err := gomail.EMLToMsgFromReader(reader)
+	if err != nil {
+		return mail.Message{}, fmt.Errorf("parse MIME message: %w", err)
+	}
+	var message mail.Message
+	for _, encodedSubject := range parsed.GetGenHeader(gomail.HeaderSubject) {
+		if message.Subject, err = new(mime.WordDecoder).DecodeHeader(encodedSubject); err != nil {
+			return mail.Message{}, fmt.Errorf("decode subject %q: %w", encodedSubject, err)
+		}
+	}
+	for _, part := range parsed.GetParts() {
+		content, err := part.GetContent()
+		if err != nil {
+			return mail.Message{}, fmt.Errorf("read %s part: %w", part.GetContentType(), err)
+		}
+		if part.GetContentType() == gomail.TypeTextHTML {
+			message.HTML = string(content)
+		} else {
+			message.Text = string(content)
+		}
+	}
+	return message, nil
+}

@@ -1,0 +1,78 @@
+package worker
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"math"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/hibiken/asynq"
+
+	"parwell.app/server/internal/database"
+)
+
+const deliveryTimeout = 2 * time.Minute
+
+// enqueueCommitted creates a task for each row as its transaction commits.
+func (w *Worker) enqueueCommitted(ctx context.Context, client *asynq.Client) {
+	for {
+		select {
+		case <-ctx.Done():
+			return
+		case delivery := <-w.options.Database.CommittedDeliveries():
+			w.logFailure(ctx, "enqueue failed", w.enqueueDelivery(ctx, client, delivery))
+		}
+	}
+}
+
+// enqueuePending creates the tasks that were lost to a crash or an outage of Redis.
+func (w *Worker) enqueuePending(ctx context.Context, client *asynq.Client) {
+	for kind := range w.options.Outboxes {
+		w.logFailure(ctx, "outbox scan failed", w.enqueueOutbox(ctx, client, kind))
+	}
+}
+
+func (w *Worker) enqueueOutbox(ctx context.Context, client *asynq.Client, kind string) error {
+	ids, err := w.options.Outboxes[kind].ListPendingIDs(ctx)
+	if err != nil {
+		return err
+	}
+	for _, id := range ids {
+		if err := w.enqueueDelivery(ctx, client, database.Delivery{Kind: kind, ID: id}); err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+// enqueueDelivery leaves an existing task of the row as it is, so a scan does not shorten its backoff.
+func (w *Worker) enqueueDelivery(ctx context.Context, client *asynq.Client, delivery database.Delivery) error {
+	taskID := delivery.Kind + ":" + delivery.ID.String()
+	// Retries are unlimited because asynq archives an exhausted task under its id, which would block the row.
+	_, err := client.EnqueueContext(ctx, asynq.NewTask(delivery.Kind, delivery.ID[:]),
+		asynq.TaskID(taskID), asynq.Queue(w.options.QueueName), asynq.MaxRetry(math.MaxInt32), asynq.Timeout(deliveryTimeout))
+	if err != nil && !errors.Is(err, asynq.ErrTaskIDConflict) {
+		return fmt.Errorf("enqueue task %s: %w", taskID, err)
+	}
+	return nil
+}
+
+func (w *Worker) processTask(ctx context.Context, task *asynq.Task) error {
+	outbox, ok := w.options.Outboxes[task.Type()]
+	if !ok {
+		return fmt.Errorf("no outbox of kind %q: %w", task.Type(), asynq.RevokeTask)
+	}
+	id, err := uuid.FromBytes(task.Payload())
+	if err != nil {
+		return fmt.Errorf("parse payload %x: %w", task.Payload(), asynq.RevokeTask)
+	}
+	err = outbox.Deliver(ctx, id)
+	w.logFailure(ctx, "delivery failed", err)
+	return err
+}
+
+func (w *Worker) getRetryDelay(retryCount int, _ error, task *asynq.Task) time.Duration {
+	return w.options.Outboxes[task.Type()].Backoff.GetDelay(retryCount)
+}
