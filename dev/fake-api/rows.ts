@@ -1,5 +1,14 @@
 import type {
+  AccountingConnection,
   ActivityEntry,
+  TeamMember,
+  Invitation,
+  Vendor,
+  VendorCatalogEntry,
+  VariantOption,
+  PurchaseOrder,
+  Transfer,
+  JournalEntry,
   Alert,
   Category,
   ImportPreview,
@@ -23,6 +32,15 @@ export interface FakeRows {
   alerts: Alert[];
   activityEntries: ActivityEntry[];
   imports: ImportPreview[];
+  members: TeamMember[];
+  invitations: Invitation[];
+  vendors: Vendor[];
+  vendorCatalog: VendorCatalogEntry[];
+  variantOptions: VariantOption[];
+  orders: PurchaseOrder[];
+  transfers: Transfer[];
+  journalEntries: JournalEntry[];
+  accountingConnection: AccountingConnection;
 }
 
 /** An owner with one location and nothing else. */
@@ -38,5 +56,14 @@ export function createDefaultRows(): FakeRows {
     alerts: [],
     activityEntries: [],
     imports: [],
+    members: [],
+    invitations: [],
+    vendors: [],
+    vendorCatalog: [],
+    variantOptions: [],
+    orders: [],
+    transfers: [],
+    journalEntries: [],
+    accountingConnection: { isConnected: false },
   };
 }

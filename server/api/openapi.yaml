@@ -1266,7 +1266,8 @@ components:
       properties:
         status: { type: string }
     NextCursor: { type: string, nullable: true, description: Null on the last page. }
-    Name: { type: string, minLength: 1, maxLength: 200, pattern: '\S' }
+    # The pattern needs one character that is not white space. Go's \s covers only ASCII, so the rest is listed.
+    Name: { type: string, minLength: 1, maxLength: 200, pattern: &notBlank '[^\s\u000B\u0085\u00A0\u1680\u2000-\u200A\u2028\u2029\u202F\u205F\u3000]' }
     Email: { type: string, maxLength: 254, pattern: '^\s*[^@\s]+@[^@\s]+\.[^@\s]+\s*$' }
     NewPassword: { type: string, minLength: 8, maxLength: 72, description: At most 72 bytes of UTF-8. }
     Note: { type: string, nullable: true, maxLength: 1000 }
@@ -1368,7 +1369,7 @@ components:
       properties:
         displayName: { $ref: '#/components/schemas/Name' }
     CurrentPassword: { type: string, minLength: 1, maxLength: 1000 }
-    OneTimeCode: { type: string, minLength: 1, maxLength: 100, pattern: '\S', description: 'Case, spaces and dashes are ignored.' }
+    OneTimeCode: { type: string, minLength: 1, maxLength: 100, pattern: *notBlank, description: 'Case, spaces and dashes are ignored.' }
     ChangePasswordInput:
       type: object
       required: [currentPassword, newPassword]
@@ -1627,7 +1628,7 @@ components:
       required: [name, unit, variants]
       properties:
         name: { $ref: '#/components/schemas/Name' }
-        unit: { type: string, minLength: 1, maxLength: 50, pattern: '\S' }
+        unit: { type: string, minLength: 1, maxLength: 50, pattern: *notBlank }
         categoryId: { type: string, format: uuid, nullable: true }
         defaultVendorId: { type: string, format: uuid, nullable: true }
         version: { type: integer, description: Checked on update when sent. }
@@ -1638,7 +1639,7 @@ components:
       properties:
         id: { type: string, format: uuid, description: Names an existing variant on update. }
         name: { type: string, maxLength: 200 }
-        sku: { type: string, minLength: 1, maxLength: 100, pattern: '\S' }
+        sku: { type: string, minLength: 1, maxLength: 100, pattern: *notBlank }
         unitCost: { $ref: '#/components/schemas/UnitCost' }
         stockLevels:
           type: array
@@ -2093,7 +2094,7 @@ components:
       type: object
       required: [reason]
       properties:
-        reason: { type: string, minLength: 1, maxLength: 1000, pattern: '\S' }
+        reason: { type: string, minLength: 1, maxLength: 1000, pattern: *notBlank }
         version: { type: integer, description: Checked when sent. }
     TimelineEvent:
       type: object
@@ -2445,7 +2446,7 @@ components:
         accountCodes: { $ref: '#/components/schemas/AccountCodes' }
         pendingCount: { type: integer }
         failedCount: { type: integer }
-    AccountCode: { type: string, minLength: 1, maxLength: 50, pattern: '\S' }
+    AccountCode: { type: string, minLength: 1, maxLength: 50, pattern: *notBlank }
     AccountCodes:
       type: object
       required: [inventory, cogs, shrinkage, payable]

@@ -4,6 +4,8 @@ package catalog
 import (
 	"strings"
 
+	"golang.org/x/text/unicode/norm"
+
 	"parwell.app/server/internal/authorization"
 	"parwell.app/server/internal/database"
 )
@@ -14,7 +16,7 @@ func LockCatalog(tx *database.Transaction, actor authorization.Actor) error {
 	return tx.AcquireLock("catalog:" + actor.OrgID.String())
 }
 
-// NormalizeSKU returns the form in which SKUs are compared: without case or outer spaces.
+// NormalizeSKU returns the form in which SKUs are compared: without case or outer spaces, and with accents composed.
 func NormalizeSKU(sku string) string {
-	return strings.ToLower(strings.TrimSpace(sku))
+	return norm.NFC.String(strings.ToLower(strings.TrimSpace(sku)))
 }

@@ -2,7 +2,7 @@ import type { IconName } from '@/components/ui';
 import type { SectionTone } from '@/constants/theme';
 import type { Badges, Member, Screen } from '@/services/api/generated';
 
-export const screenGroups = ['overview', 'stock', 'records'] as const;
+export const screenGroups = ['overview', 'stock', 'buying', 'records'] as const;
 
 interface ScreenDefinition {
   key: Screen;
@@ -56,6 +56,35 @@ const definitions = [
     tabRank: 60,
   },
   {
+    key: 'transfers',
+    routeName: 'transfers',
+    group: 'stock',
+    tone: 'indigo',
+    icon: 'swap-horizontal-outline',
+    activeIcon: 'swap-horizontal',
+    tabRank: 40,
+    badge: { countKey: 'transferTaskCount', isUrgent: false },
+  },
+  {
+    key: 'purchase_orders',
+    routeName: 'orders',
+    group: 'buying',
+    tone: 'amber',
+    icon: 'receipt-outline',
+    activeIcon: 'receipt',
+    tabRank: 30,
+    badge: { countKey: 'orderTaskCount', isUrgent: false },
+  },
+  {
+    key: 'vendors',
+    routeName: 'vendors',
+    group: 'buying',
+    tone: 'amber',
+    icon: 'storefront-outline',
+    activeIcon: 'storefront',
+    tabRank: 70,
+  },
+  {
     key: 'activity',
     routeName: 'activity',
     group: 'records',
@@ -63,6 +92,25 @@ const definitions = [
     icon: 'time-outline',
     activeIcon: 'time',
     tabRank: 90,
+  },
+  {
+    key: 'journal',
+    routeName: 'journal',
+    group: 'records',
+    tone: 'gray',
+    icon: 'book-outline',
+    activeIcon: 'book',
+    tabRank: 100,
+    badge: { countKey: 'failedJournalEntryCount', isUrgent: true },
+  },
+  {
+    key: 'users',
+    routeName: 'users',
+    group: 'records',
+    tone: 'purple',
+    icon: 'people-outline',
+    activeIcon: 'people',
+    tabRank: 110,
   },
 ] as const satisfies ScreenDefinition[];
 

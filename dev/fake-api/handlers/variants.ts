@@ -1,0 +1,3 @@
+import type { FakeHandlers } from '../types';
+
+export const variantHandlers: FakeHandlers = {};
