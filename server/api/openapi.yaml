@@ -1267,7 +1267,7 @@ components:
         status: { type: string }
     NextCursor: { type: string, nullable: true, description: Null on the last page. }
     # The pattern needs one character that is not white space. Go's \s covers only ASCII, so the rest is listed.
-    Name: { type: string, minLength: 1, maxLength: 200, pattern: &notBlank '[^\s\u000B\u0085\u00A0\u1680\u2000-\u200A\u2028\u2029\u202F\u205F\u3000]' }
+    Name: { type: string, minLength: 1, maxLength: 200, pattern: &notBlank '[^\s\u000B\u0085\u00A0\u1680\u2000-\u202F\u205F\u3000]' }
     Email: { type: string, maxLength: 254, pattern: '^\s*[^@\s]+@[^@\s]+\.[^@\s]+\s*$' }
     NewPassword: { type: string, minLength: 8, maxLength: 72, description: At most 72 bytes of UTF-8. }
     Note: { type: string, nullable: true, maxLength: 1000 }
