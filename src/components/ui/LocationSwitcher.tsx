@@ -20,19 +20,21 @@ export function LocationSwitcher() {
   const [isOpen, setIsOpen] = useState(false);
 
   const onlyLocation = locations.length === 1 ? locations[0] : undefined;
-  const selectedName = (location ?? onlyLocation)?.name ?? t('common.location.all');
+  const locationName = (location ?? onlyLocation)?.name;
+  const selectedName = locationName ?? t('common.location.all');
   const locationOptions = locations.map(({ id, name }) => ({ value: id, label: name }));
   const allOption = { value: ALL_LOCATIONS, label: t('common.location.all') };
   const maxWidth = Math.min(width - PAGE_TITLE_WIDTH, MAX_WIDTH) * fontScale;
+  const isNarrow = maxWidth < MIN_WIDTH_WITH_ICON;
 
   return (
     <>
       <Button
         variant="headerTonal"
         isCompact
-        icon={maxWidth >= MIN_WIDTH_WITH_ICON ? 'business-outline' : undefined}
+        icon={isNarrow && locationName ? undefined : 'business-outline'}
         trailingIcon="chevron-down"
-        label={selectedName}
+        label={isNarrow && !locationName ? t('common.location.allShort') : selectedName}
         numberOfLines={1}
         accessibilityLabel={t('common.field.labelWithValue', {
           label: t('common.location.label'),
