@@ -33,6 +33,10 @@ linters:
           files: ['!$test', '!**/internal/testfixture/**']
           deny:
             - { pkg: parwell.app/server/internal/testfixture, desc: only tests import the fixture }
+        fake-mail-server:
+          files: ['!$test', '!**/internal/testfixture/**', '!**/dev/server/**']
+          deny:
+            - { pkg: parwell.app/server/internal/mail/mailtest, desc: only tests and dev/ import it }
         transport-types:
           files: ['!**/internal/httpapi/**']
           deny:
@@ -107,6 +111,7 @@ linters:
           files:
             - '**/internal/{apperror,authorization,calendar,database,encryption,model,money,searchtext}/**'
             - '**/internal/{idempotency,mail,onetimecode,ratelimit,spreadsheet}/**'
+            - '!**/mailtest/**'
             - '!$test'
           deny: *module
           allow:
