@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { ActivityEntry, Dashboard, StockTotals } from '@/services/api/generated';
+import type { ActivityEntry, Badges, Dashboard, StockTotals } from '@/services/api/generated';
 
 import { DEFAULT_LOCATION_ID } from './builders';
 
@@ -36,8 +36,26 @@ export function buildDashboard(overrides: Partial<Dashboard> = {}): Dashboard {
       totals,
       locations: [{ locationId: DEFAULT_LOCATION_ID, locationName: 'Downtown', totals }],
     },
+    orders: { openCount: 0, overdueCount: 0, statusCounts: [], tasks: [] },
+    transfers: {
+      pendingCount: 0,
+      statusCounts: [],
+      tasks: [],
+      inTransitUnitCount: 0,
+      inTransitValue: '0.00',
+    },
     activeAlertCount: 5,
     recentActivity: [],
+    ...overrides,
+  };
+}
+
+export function buildBadges(overrides: Partial<Badges> = {}): Badges {
+  return {
+    activeAlertCount: 0,
+    orderTaskCount: 0,
+    transferTaskCount: 0,
+    failedJournalEntryCount: 0,
     ...overrides,
   };
 }

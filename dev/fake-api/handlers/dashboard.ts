@@ -1,4 +1,4 @@
-import { buildDashboard } from '../dashboardBuilders';
+import { buildBadges, buildDashboard } from '../dashboardBuilders';
 import type { FakeRows } from '../rows';
 import type { FakeHandlers } from '../types';
 
@@ -13,5 +13,5 @@ export const dashboardHandlers: FakeHandlers = {
       recentActivity: rows.activityEntries,
     }),
 
-  getBadges: (_request, rows) => ({ activeAlertCount: countActiveAlerts(rows) }),
+  getBadges: (_request, rows) => buildBadges({ activeAlertCount: countActiveAlerts(rows) }),
 };

@@ -2,6 +2,7 @@ import { act, screen, within } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
 import { buildMe, createFakeApi } from '@dev/fake-api';
+import { buildBadges } from '@dev/fake-api/dashboardBuilders';
 import { renderApp } from '@dev/testing/renderApp';
 
 const inventoryOnlyRows = {
@@ -48,7 +49,7 @@ it.each([
 
 it('shows the count of active alerts', async () => {
   const api = createFakeApi();
-  api.setHandler('getBadges', () => ({ activeAlertCount: 7 }));
+  api.setHandler('getBadges', () => buildBadges({ activeAlertCount: 7 }));
   renderApp('/dashboard', { api, size: 'tablet' });
 
   const alertsTab = await screen.findByRole('tab', { name: 'Alerts' });

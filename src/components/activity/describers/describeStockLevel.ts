@@ -32,6 +32,7 @@ function describeAdjustment(
       };
     case 'damaged':
     case 'expired':
+    case 'transfer_loss':
       return {
         icon: 'alert-circle-outline',
         tone: 'red',
