@@ -167,6 +167,13 @@ describe('existing product', () => {
     ]);
   });
 
+  it('keeps the default vendor', async () => {
+    const defaultVendorId = '00000000-0000-4000-8000-000000000002';
+    const { submitAndGetBody } = await renderEditor(buildProduct({ defaultVendorId }));
+
+    expect((await submitAndGetBody())?.defaultVendorId).toBe(defaultVendorId);
+  });
+
   it('omits a removed variant', async () => {
     const product = buildProduct({}, [{ sku: 'GLV-S' }, { sku: 'GLV-M' }]);
     const { user, submitAndGetBody } = await renderEditor(product);

@@ -59,6 +59,7 @@ export function mergeProductValues(revisions: Revisions<ProductFormValues>): Pro
     name: mergeField(revisions, 'name'),
     unit: mergeField(revisions, 'unit'),
     categoryId: mergeField(revisions, 'categoryId'),
+    defaultVendorId: mergeField(revisions, 'defaultVendorId'),
     version: remote.version,
     // Each side may have removed the variant that the other kept.
     variants: variants.length > 0 ? variants : local.variants,
