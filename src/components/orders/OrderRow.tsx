@@ -1,0 +1,120 @@
+import Big from 'big.js';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Column, Meter, Row, Text, Touchable } from '@/components/ui';
+import { spacing } from '@/constants/theme';
+import { useFormatters } from '@/hooks/useFormatters';
+import type { PurchaseOrderHeader } from '@/services/api/generated';
+
+import { OrderStatusBadges } from './OrderStatusBadges';
+import { hasBeenSent, openStatuses } from './orderStatuses';
+
+interface OrderRowProps {
+  order: PurchaseOrderHeader;
+  /** Absent when the member may not open orders. */
+  onPress?: () => void;
+  showsVendor?: boolean;
+  /** Lays the row out as one line, which needs about 800 points. */
+  isWide?: boolean;
+  /** The button for the order's next action. */
+  action?: ReactNode;
+}
+
+export function OrderRow({
+  order,
+  onPress,
+  showsVendor = true,
+  isWide = false,
+  action,
+}: OrderRowProps) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const isExpected =
+    order.expectedDate && order.status !== 'received' && openStatuses.includes(order.status);
+  const details = [
+    order.locationName,
+    t('orders.itemCount', { count: order.lineCount }),
+    isExpected
+      ? t('orders.row.expected', { date: formatDate(order.expectedDate ?? '') })
+      : t('orders.row.created', { name: order.createdByName, date: formatDate(order.createdAt) }),
+  ];
+
+  const content = (
+    <>
+      <Column gap="xs" style={isWide && styles.fill}>
+        <Row wrap justify={isWide ? 'flex-start' : 'space-between'}>
+          <Text variant="bodyStrong" isTabular>
+            {order.refNo}
+          </Text>
+          <OrderStatusBadges order={order} />
+        </Row>
+        {showsVendor && <Text numberOfLines={2}>{order.vendorName}</Text>}
+        <Text variant="secondary">{details.join(' · ')}</Text>
+      </Column>
+      <View style={isWide && styles.wideAmounts}>
+        <OrderAmounts order={order} />
+      </View>
+    </>
+  );
+  const contentStyle = [styles.content, isWide && styles.wideContent];
+
+  return (
+    <View style={isWide && styles.wideRow}>
+      {onPress ? (
+        <Touchable onPress={() => onPress()} style={contentStyle}>
+          {content}
+        </Touchable>
+      ) : (
+        <View style={contentStyle}>{content}</View>
+      )}
+      {isWide && <View style={styles.wideAction}>{action}</View>}
+      {!isWide && action ? <View style={styles.action}>{action}</View> : null}
+    </View>
+  );
+}
+
+function OrderAmounts({ order }: { order: PurchaseOrderHeader }) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const isSent = hasBeenSent(order.status);
+  const total = new Big(order.total);
+  const amounts = [
+    { label: t('orders.totals.ordered'), amount: order.total },
+    ...(isSent
+      ? [
+          { label: t('orders.totals.received'), amount: order.receivedTotal },
+          { label: t('orders.totals.outstanding'), amount: order.outstandingTotal },
+        ]
+      : []),
+  ];
+  return (
+    <Column gap="sm">
+      <Row wrap gap="sm">
+        {amounts.map(({ label, amount }) => (
+          <View key={label} style={styles.amount}>
+            <Text variant="secondary">{label}</Text>
+            <Text variant="bodyStrong" isTabular>
+              {formatMoney(amount)}
+            </Text>
+          </View>
+        ))}
+      </Row>
+      {order.status === 'partially_received' && total.gt(0) && (
+        <Meter fraction={total.minus(order.outstandingTotal).div(total).toNumber()} tone="amber" />
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: { padding: spacing.lg, gap: spacing.md },
+  action: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  amount: { flexGrow: 1, minWidth: '30%' },
+  wideRow: { flexDirection: 'row', alignItems: 'center' },
+  wideContent: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  wideAmounts: { width: 300 },
+  wideAction: { width: 148, paddingRight: spacing.lg },
+});
