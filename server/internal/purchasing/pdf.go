@@ -1,0 +1,187 @@
+package purchasing
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"slices"
+	"strings"
+	"time"
+
+	"github.com/google/uuid"
+	"golang.org/x/text/language"
+	"golang.org/x/text/message"
+	"gorm.io/gorm"
+
+	"parwell.app/server/internal/authorization"
+	"parwell.app/server/internal/calendar"
+	"parwell.app/server/internal/database"
+	"parwell.app/server/internal/model"
+	"parwell.app/server/internal/money"
+	"parwell.app/server/internal/pdf"
+)
+
+const (
+	printedDateLayout = "January 2, 2006"
+	sectionSpacing    = 20
+)
+
+var (
+	letterPaperCurrencies = []money.Currency{"USD", "CAD", "MXN"}
+	numberPrinter         = message.NewPrinter(language.English)
+
+	// statusWarnings keeps an order that is not in force from passing for one that is.
+	statusWarnings = map[model.DocumentStatus]string{
+		model.OrderDraft:     "Draft, not approved",
+		model.OrderSubmitted: "Awaiting approval",
+		model.OrderRejected:  "Rejected, do not fill",
+		model.OrderCancelled: "Cancelled, do not fill",
+	}
+
+	titleColumns = []pdf.Column{{Share: 0.6}, {Share: 0.4, IsRightAligned: true}}
+	partyColumns = []pdf.Column{{Share: 0.35}, {Share: 0.35}, {Share: 0.3}}
+	lineColumns  = []pdf.Column{
+		{Header: "Item", Share: 0.42},
+		{Header: "Quantity", Share: 0.2, IsRightAligned: true},
+		{Header: "Price", Share: 0.18, IsRightAligned: true},
+		{Header: "Amount", Share: 0.2, IsRightAligned: true},
+	}
+)
+
+// File is a rendered document.
+type File struct {
+	Name    string
+	Content []byte
+}
+
+// printedOrder is an order with every party that its PDF and its mail name.
+type printedOrder struct {
+	order        *model.PurchaseOrder
+	lines        []Line
+	organization model.Organization
+	vendor       model.Vendor
+	destination  model.Location
+	creator      model.Member
+	orderDate    time.Time
+}
+
+// RenderOrderPDF returns an order for one of the actor's locations as a PDF for its vendor.
+func RenderOrderPDF(ctx context.Context, db *database.Database, actor authorization.Actor, orderID uuid.UUID) (*File, error) {
+	order, err := findOrder(db.Query(ctx), actor, orderID)
+	if err != nil {
+		return nil, err
+	}
+	printed, err := loadPrintedOrder(db.Query(ctx), order)
+	if err != nil {
+		return nil, err
+	}
+	return printed.renderPDF()
+}
+
+func loadPrintedOrder(query *gorm.DB, order *model.PurchaseOrder) (*printedOrder, error) {
+	printed := &printedOrder{order: order}
+	err := errors.Join(
+		query.Take(&printed.organization, "id = ?", order.OrgID).Error,
+		query.Take(&printed.vendor, "id = ?", order.VendorID).Error,
+		query.Take(&printed.destination, "id = ?", order.LocationID).Error,
+		query.Take(&printed.creator, "id = ?", order.CreatedBy).Error,
+	)
+	if err != nil {
+		return nil, fmt.Errorf("load parties of order %s: %w", order.ID, err)
+	}
+	if printed.lines, err = loadLines(query, order); err != nil {
+		return nil, err
+	}
+	printed.orderDate, err = calendar.GetDate(order.CreatedAt, printed.organization.TimeZone)
+	return printed, err
+}
+
+func (p *printedOrder) renderPDF() (*File, error) {
+	currency, paperSize := p.organization.Currency, "A4"
+	if slices.Contains(letterPaperCurrencies, currency) {
+		paperSize = "Letter"
+	}
+	document := pdf.NewDocument(pdf.Options{Title: "Purchase order " + p.order.RefNo, PaperSize: paperSize, CreatedAt: p.order.UpdatedAt})
+	document.WriteRow(titleColumns,
+		pdf.Cell{{Style: pdf.StyleHeading, Text: p.organization.Name}},
+		pdf.Cell{
+			{Style: pdf.StyleTitle, Text: "Purchase order"},
+			{Style: pdf.StyleHeading, Text: p.order.RefNo},
+			{Style: pdf.StyleStrong, Text: statusWarnings[p.order.Status]},
+		})
+	document.AddSpace(sectionSpacing)
+	document.WriteRow(partyColumns, p.describeVendor(), p.describeDestination(), p.describeDates())
+	document.AddSpace(sectionSpacing)
+
+	rows := make([][]pdf.Cell, len(p.lines))
+	for index, line := range p.lines {
+		rows[index] = describeLine(currency, line)
+	}
+	document.WriteTable(lineColumns, rows)
+	document.AddSpace(sectionSpacing / 2)
+	document.WriteRow(titleColumns, buildBlock("Notes", "", p.order.Note), pdf.Cell{
+		{Style: pdf.StyleLabel, Text: fmt.Sprintf("Total (%s)", currency)},
+		{Style: pdf.StyleHeading, Text: currency.FormatForDisplay(p.order.Total)},
+	})
+	content, err := document.Render("Please quote " + p.order.RefNo + " on the packing slip and the invoice")
+	return &File{Name: p.order.RefNo + ".pdf", Content: content}, err
+}
+
+func (p *printedOrder) describeVendor() pdf.Cell {
+	vendor := p.vendor
+	return buildBlock("Vendor", vendor.Name, vendor.ContactName, vendor.Email, vendor.Phone, addPrefix("Account ", vendor.AccountNumber))
+}
+
+func (p *printedOrder) describeDestination() pdf.Cell {
+	// An address of many short lines would outgrow the page, so lines past the fifth run on.
+	return buildBlock("Ship to", p.destination.Name, strings.SplitN(p.destination.Address, "\n", 6)...)
+}
+
+func (p *printedOrder) describeDates() pdf.Cell {
+	cell := buildBlock("Order date", "", p.orderDate.Format(printedDateLayout))
+	if p.order.ExpectedDate != nil {
+		cell = append(cell, buildBlock("Needed by", "", p.order.ExpectedDate.Format(printedDateLayout))...)
+	}
+	return append(cell, buildBlock("Contact", "", p.creator.DisplayName, p.creator.Email)...)
+}
+
+func describeLine(currency money.Currency, line Line) []pdf.Cell {
+	quantity, quantityDetail := numberPrinter.Sprintf("%d", line.QtyOrdered), line.Unit
+	priceDetail := ""
+	if line.PackSize > 1 {
+		quantity = numberPrinter.Sprintf("%d × pack of %d", line.QtyOrdered/line.PackSize, line.PackSize)
+		quantityDetail, priceDetail = numberPrinter.Sprintf("%d × %s", line.QtyOrdered, line.Unit), "per pack"
+	}
+	codes := "SKU " + line.SKU
+	if line.VendorItemNumber != "" {
+		codes = "Your item " + line.VendorItemNumber + " · Our " + codes
+	}
+	buildCell := func(text, detail string) pdf.Cell {
+		return pdf.Cell{{Style: pdf.StyleBody, Text: text}, {Style: pdf.StyleSecondary, Text: detail}}
+	}
+	return []pdf.Cell{
+		buildCell(line.FormatItemName(), codes),
+		buildCell(quantity, quantityDetail),
+		buildCell(currency.FormatForDisplay(line.PackPrice), priceDetail),
+		buildCell(currency.FormatForDisplay(line.CalculateValue(currency, line.QtyOrdered)), ""),
+	}
+}
+
+// buildBlock returns a label over a name and details, or nothing when those are all empty.
+func buildBlock(label, name string, details ...string) pdf.Cell {
+	if name+strings.Join(details, "") == "" {
+		return nil
+	}
+	cell := pdf.Cell{{Style: pdf.StyleLabel, Text: label}, {Style: pdf.StyleStrong, Text: name}}
+	for _, detail := range details {
+		cell = append(cell, pdf.Paragraph{Style: pdf.StyleBody, Text: detail})
+	}
+	return cell
+}
+
+func addPrefix(prefix, text string) string {
+	if text == "" {
+		return ""
+	}
+	return prefix + text
+}
