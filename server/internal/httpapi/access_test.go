@@ -94,9 +94,13 @@ func TestEveryOperationHasAccessCase(t *testing.T) {
 }
 
 func TestAccess(t *testing.T) {
+	// Each subtest opens a database, so on many cores they could exceed PostgreSQL's max_connections.
+	semaphore := make(chan struct{}, 4)
 	for operationID, route := range lo.PickByKeys(loadRoutes(t), lo.Keys(accessCases)) {
 		t.Run(operationID, func(t *testing.T) {
 			t.Parallel()
+			semaphore <- struct{}{}
+			t.Cleanup(func() { <-semaphore })
 			testCase := accessCases[operationID]
 			require.NotZero(t, testCase.level, "the case states no level")
 			check := &accessCheck{accessCase: testCase, t: t, route: route, scene: newAccessScene(t, testCase)}
