@@ -13,7 +13,7 @@ import (
 )
 
 // sharedEntityTypes belong to the whole organization, so every member may see their entries.
-var sharedEntityTypes = model.TextArray[model.EntityType]{model.EntityProduct, model.EntityCategory, model.EntityImport}
+var sharedEntityTypes = model.TextArray[model.EntityType]{model.EntityProduct, model.EntityCategory, model.EntityImport, model.EntityVendor}
 
 // teamEntityTypes hold addresses and grants, so only admins and the member concerned may see their entries.
 var teamEntityTypes = model.TextArray[model.EntityType]{model.EntityMember, model.EntityInvitation}
@@ -69,8 +69,8 @@ func restrictToVisible(actor authorization.Actor) func(*gorm.DB) *gorm.DB {
 				teamEntityTypes, actor.MemberID.String())
 		}
 		return query.Where(`(activity_entries.location_ids && ?
-			OR (activity_entries.location_ids = '{}' AND activity_entries.entity_type = ANY(?)))`,
-			actor.LocationIDs, sharedEntityTypes)
+			OR (activity_entries.location_ids = '{}' AND (activity_entries.entity_type = ANY(?) OR activity_entries.member_id = ?)))`,
+			actor.LocationIDs, sharedEntityTypes, actor.MemberID)
 	}
 }
 
