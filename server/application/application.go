@@ -81,7 +81,7 @@ func (a *Application) wireServices(dependencies Dependencies) error {
 		return err
 	}
 	a.Handler, err = httpapi.NewRouter(httpapi.Options{
-		Database: a.Database, Accounts: a.Accounts, Invitations: a.Invitations, Keyring: keyring, Logger: a.logger,
+		Database: a.Database, Accounts: a.Accounts, Invitations: a.Invitations, Mail: a.Mail, Keyring: keyring, Logger: a.logger,
 		TrustedProxies: a.config.TrustedProxies, AllowedOrigins: a.config.AllowedOrigins,
 	})
 	return err

@@ -45,6 +45,11 @@ func (s *Service) Authenticate(ctx context.Context, token string) (authorization
 	if err != nil {
 		return authorization.Actor{}, ErrUnauthenticated
 	}
+	return s.LoadActor(ctx, sessionID)
+}
+
+// LoadActor returns the actor of a session that the caller has already proved to hold.
+func (s *Service) LoadActor(ctx context.Context, sessionID uuid.UUID) (authorization.Actor, error) {
 	row, err := database.FindOne[actorRow](s.db.Query(ctx).Raw(actorQuery, sessionID))
 	switch {
 	case errors.Is(err, apperror.ErrNotFound):

@@ -47,8 +47,8 @@ func (h *handlers) RejectPurchaseOrder(ctx context.Context, request generated.Re
 
 func (h *handlers) SendPurchaseOrder(ctx context.Context, request generated.SendPurchaseOrderRequestObject) (generated.SendPurchaseOrderResponseObject, error) {
 	actor, body := getActor(ctx), lo.FromPtr(request.Body)
-	input := purchasing.SendInput{ExpectedDate: parseDate(body.ExpectedDate)}
-	order, err := purchasing.SendOrder(ctx, h.db, actor, purchasing.Target{OrderID: request.ID, Version: body.Version}, input)
+	input := purchasing.SendInput{ExpectedDate: parseDate(body.ExpectedDate), EmailToVendor: lo.FromPtr(body.EmailToVendor)}
+	order, err := purchasing.SendOrder(ctx, h.db, h.mail, actor, purchasing.Target{OrderID: request.ID, Version: body.Version}, input)
 	if err != nil {
 		return nil, err
 	}

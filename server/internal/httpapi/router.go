@@ -16,6 +16,7 @@ import (
 	"parwell.app/server/internal/encryption"
 	"parwell.app/server/internal/httpapi/generated"
 	"parwell.app/server/internal/idempotency"
+	"parwell.app/server/internal/mail"
 	"parwell.app/server/internal/team"
 )
 
@@ -24,6 +25,7 @@ type Options struct {
 	Database    *database.Database
 	Accounts    *account.Service
 	Invitations team.Invitations
+	Mail        *mail.Outbox
 	Keyring     *encryption.Keyring
 	Logger      *slog.Logger
 	// TrustedProxies lists the addresses and networks whose X-Forwarded-For header is believed.
@@ -38,6 +40,8 @@ type handlers struct {
 	db          *database.Database
 	accounts    *account.Service
 	invitations team.Invitations
+	keyring     *encryption.Keyring
+	mail        *mail.Outbox
 }
 
 // NewRouter returns the handler of the whole API.
@@ -67,7 +71,7 @@ func NewRouter(options Options) (http.Handler, error) {
 		limitGuesses(options.Database),
 		applyIdempotencyKey(idempotency.Store{Database: options.Database, Keyring: options.Keyring}),
 	)
-	registerHandlers(routes, &handlers{db: options.Database, accounts: options.Accounts, invitations: options.Invitations})
+	registerHandlers(routes, &handlers{db: options.Database, accounts: options.Accounts, invitations: options.Invitations, keyring: options.Keyring, mail: options.Mail})
 	return engine, nil
 }
 

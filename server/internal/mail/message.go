@@ -16,12 +16,20 @@ import (
 // ErrRecipientRejected is returned by a Sender when no later attempt can reach the recipient.
 var ErrRecipientRejected = errors.New("recipient address is permanently rejected")
 
-// Message is a mail to one recipient.
+// Message is a mail to one recipient. ReplyTo, HTML and Attachments are optional.
 type Message struct {
-	To      string
-	Subject string
-	Text    string
-	HTML    string
+	To          string
+	ReplyTo     string
+	Subject     string
+	Text        string
+	HTML        string
+	Attachments []Attachment
+}
+
+// Attachment is a file whose media type follows from the extension of Name.
+type Attachment struct {
+	Name    string
+	Content []byte
 }
 
 // Sender hands a message to a mail server. id is the same for every attempt at one message.
@@ -55,12 +63,19 @@ func ComposeCodeMessage(to string, content CodeContent) (Message, error) {
 	if err := codeTemplate.Execute(&html, content); err != nil {
 		return Message{}, fmt.Errorf("render template %s: %w", codeTemplate.Name(), err)
 	}
+	message := ComposeTextMessage(to, content.Subject, content.Introduction...)
+	message.Text += fmt.Sprintf("    %s\n\n%s\n", content.Code, collapseWhitespace(content.Footnote))
+	message.HTML = html.String()
+	return message, nil
+}
+
+// ComposeTextMessage returns a plain-text message of paragraphs.
+func ComposeTextMessage(to, subject string, paragraphs ...string) Message {
 	var text strings.Builder
-	for _, paragraph := range content.Introduction {
+	for _, paragraph := range paragraphs {
 		text.WriteString(collapseWhitespace(paragraph) + "\n\n")
 	}
-	fmt.Fprintf(&text, "    %s\n\n%s\n", content.Code, collapseWhitespace(content.Footnote))
-	return Message{To: to, Subject: collapseWhitespace(content.Subject), Text: text.String(), HTML: html.String()}, nil
+	return Message{To: to, Subject: collapseWhitespace(subject), Text: text.String()}
 }
 
 // collapseWhitespace keeps a line break in a name from starting a header or a paragraph.

@@ -1,6 +1,7 @@
 package mail
 
 import (
+	"bytes"
 	"context"
 	"errors"
 	"fmt"
@@ -92,6 +93,14 @@ func (s *SMTPSender) buildMIMEMessage(id uuid.UUID, message Message) *gomail.Msg
 	_, senderDomain, _ := strings.Cut(s.from.Address, "@")
 	mimeMessage.SetMessageIDWithValue(id.String() + "@" + senderDomain)
 	mimeMessage.SetBodyString(gomail.TypeTextPlain, message.Text)
-	mimeMessage.AddAlternativeString(gomail.TypeTextHTML, message.HTML)
+	if message.HTML != "" {
+		mimeMessage.AddAlternativeString(gomail.TypeTextHTML, message.HTML)
+	}
+	if message.ReplyTo != "" {
+		mimeMessage.ReplyToMailAddress(&netmail.Address{Address: message.ReplyTo})
+	}
+	for _, attachment := range message.Attachments {
+		mimeMessage.AttachReadSeeker(attachment.Name, bytes.NewReader(attachment.Content))
+	}
 	return mimeMessage
 }
