@@ -605,7 +605,9 @@ paths:
               required: [file]
               properties:
                 file: { type: string, format: binary }
+                kind: { $ref: '#/components/schemas/ImportKind' }
                 locationId: { type: string, format: uuid }
+                vendorId: { type: string, format: uuid }
       responses:
         '201': { $ref: '#/components/responses/ImportPreview' }
         default: { $ref: '#/components/responses/Error' }
@@ -1880,9 +1882,14 @@ components:
         failedJournalEntryCount: { type: integer }
 
     # Import
+    ImportKind:
+      type: string
+      description: What a file holds. It is recognized from the columns unless it is sent. `products` needs the Catalog screen, and `price_list` the Vendors screen.
+      enum: [products, price_list]
     ImportField:
       type: string
-      enum: [ignored, sku, product_name, variant_name, category, unit, unit_cost, quantity, reorder_threshold]
+      description: A price list has `sku` and the fields from `vendor_name` on.
+      enum: [ignored, sku, product_name, variant_name, category, unit, unit_cost, quantity, reorder_threshold, vendor_name, vendor_item_number, pack_size, pack_price, unit_price]
     ImportColumnMapping:
       type: object
       required: [index, field]
@@ -1893,7 +1900,9 @@ components:
       type: object
       description: Each option that is absent keeps its value from the last preview.
       properties:
+        kind: { $ref: '#/components/schemas/ImportKind' }
         locationId: { type: string, format: uuid, description: Where quantities and thresholds apply. }
+        vendorId: { type: string, format: uuid, description: The vendor of a price list's rows that name none. }
         columns: { type: array, maxItems: 500, items: { $ref: '#/components/schemas/ImportColumnMapping' } }
         answers:
           type: object
@@ -1947,24 +1956,39 @@ components:
         quantityBefore: { type: integer }
         quantity: { type: integer }
         reorderThreshold: { type: integer }
+        price: { $ref: '#/components/schemas/ImportPrice' }
+    ImportPrice:
+      type: object
+      description: The vendor item that a row of a price list gives.
+      required: [vendorName, itemNumber, packSize, packPrice, unitCost]
+      properties:
+        vendorName: { type: string }
+        itemNumber: { type: string }
+        packSize: { $ref: '#/components/schemas/PackSize' }
+        packPrice: { $ref: '#/components/schemas/UnitCost' }
+        packPriceBefore: { $ref: '#/components/schemas/UnitCost' }
+        unitCost: { $ref: '#/components/schemas/UnitCost' }
     ImportSummary:
       type: object
       required: [rowCount, createdCount, updatedCount, unchangedCount, invalidRowCount, totalQuantity]
       properties:
         rowCount: { type: integer }
-        createdCount: { type: integer, description: New variants. }
-        updatedCount: { type: integer, description: Existing variants whose details or stock change. }
+        createdCount: { type: integer, description: New variants or vendor items. }
+        updatedCount: { type: integer, description: Existing variants or vendor items that change. }
         unchangedCount: { type: integer }
         invalidRowCount: { type: integer }
         totalQuantity: { type: integer, description: The sum of the valid rows' quantities. }
+        newVendorCount: { type: integer, description: The vendors that a price list creates. Absent when there are none. }
     ImportPreview:
       type: object
-      required: [id, fileName, isCommitted, columns, questions, blockers, summary, rows, errors]
+      required: [id, kind, fileName, isCommitted, columns, questions, blockers, summary, rows, errors]
       properties:
         id: { type: string, format: uuid }
+        kind: { $ref: '#/components/schemas/ImportKind' }
         fileName: { type: string }
         isCommitted: { type: boolean }
         locationId: { type: string, format: uuid }
+        vendorId: { type: string, format: uuid }
         columns: { type: array, items: { $ref: '#/components/schemas/ImportColumn' } }
         questions: { type: array, items: { $ref: '#/components/schemas/ImportQuestion' } }
         blockers:

@@ -8,6 +8,7 @@ import type { FakeHandlers } from '../types';
 export function buildImportPreview(overrides: Partial<ImportPreview> = {}): ImportPreview {
   return {
     id: '00000000-0000-4000-8000-0000000000a1',
+    kind: 'products',
     fileName: 'stock.csv',
     isCommitted: false,
     locationId: DEFAULT_LOCATION_ID,

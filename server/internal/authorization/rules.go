@@ -6,6 +6,8 @@ var (
 	ownerOnly      = []model.Role{model.RoleOwner}
 	ownerOrManager = []model.Role{model.RoleOwner, model.RoleManager}
 	userManagement = rule{roles: ownerOrManager, permission: model.PermissionManageUsers, screens: anyScreen(model.ScreenUsers)}
+	// The importer also requires the one screen that matches the kind of file.
+	importing = rule{roles: ownerOrManager, screens: anyScreen(model.ScreenCatalog, model.ScreenVendors)}
 )
 
 func anyScreen(screens ...model.Screen) []model.Screen {
@@ -59,9 +61,9 @@ var rules = map[string]rule{
 	"createCategory":      {roles: ownerOrManager, screens: anyScreen(model.ScreenCatalog)},
 	"updateCategory":      {roles: ownerOrManager, screens: anyScreen(model.ScreenCatalog)},
 	"setCategoryArchived": {roles: ownerOrManager, screens: anyScreen(model.ScreenCatalog)},
-	"createImport":        {roles: ownerOrManager, screens: anyScreen(model.ScreenCatalog)},
-	"previewImport":       {roles: ownerOrManager, screens: anyScreen(model.ScreenCatalog)},
-	"commitImport":        {roles: ownerOrManager, screens: anyScreen(model.ScreenCatalog)},
+	"createImport":        importing,
+	"previewImport":       importing,
+	"commitImport":        importing,
 
 	"listStockLevels":             {screens: anyScreen(model.ScreenInventory)},
 	"getStockSummary":             {screens: anyScreen(model.ScreenInventory)},

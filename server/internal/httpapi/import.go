@@ -58,16 +58,11 @@ func parseUpload(reader *multipart.Reader) (importer.UploadInput, error) {
 		if err != nil {
 			return input, errMalformedRequest
 		}
-		switch {
-		case part.FormName() == "file":
+		if part.FormName() == "file" {
 			input.FileName, input.Content = part.FileName(), content
 			fileCount++
-		case part.FormName() == "locationId" && len(content) > 0:
-			locationID, err := uuid.ParseBytes(content)
-			if err != nil {
-				return input, newInputError("locationId", "This isn't in the expected format.")
-			}
-			input.LocationID = &locationID
+		} else if len(content) > 0 && !parseUploadOption(&input.Options, part.FormName(), string(content)) {
+			return input, newInputError(part.FormName(), "This isn't in the expected format.")
 		}
 	}
 	if fileCount != 1 {
@@ -76,8 +71,28 @@ func parseUpload(reader *multipart.Reader) (importer.UploadInput, error) {
 	return input, nil
 }
 
+// parseUploadOption sets the option called name. It ignores an unknown name.
+func parseUploadOption(options *importer.Options, name, value string) (isValid bool) {
+	id, err := uuid.Parse(value)
+	switch name {
+	case "kind":
+		options.Kind = importer.Kind(value)
+		return generated.ImportKind(value).Valid()
+	case "locationId":
+		options.LocationID = &id
+	case "vendorId":
+		options.VendorID = &id
+	default:
+		return true
+	}
+	return err == nil
+}
+
 func parseImportOptions(input generated.ImportOptions) importer.Options {
-	options := importer.Options{LocationID: input.LocationID, Answers: lo.FromPtr(input.Answers), SkipInvalidRows: input.SkipInvalidRows}
+	options := importer.Options{
+		Kind: importer.Kind(lo.FromPtr(input.Kind)), LocationID: input.LocationID, VendorID: input.VendorID,
+		Answers: lo.FromPtr(input.Answers), SkipInvalidRows: input.SkipInvalidRows,
+	}
 	if input.Columns != nil {
 		options.Columns = mapSlice(*input.Columns, func(column generated.ImportColumnMapping) importer.ColumnCorrection {
 			return importer.ColumnCorrection{Index: column.Index, Field: importer.Field(column.Field)}
@@ -89,7 +104,8 @@ func parseImportOptions(input generated.ImportOptions) importer.Options {
 func presentImportPreview(preview *importer.Preview) generated.ImportPreviewJSONResponse {
 	summary := preview.Summary
 	return generated.ImportPreviewJSONResponse{
-		ID: preview.ID, FileName: preview.FileName, IsCommitted: preview.IsCommitted, LocationID: preview.LocationID,
+		ID: preview.ID, Kind: generated.ImportKind(preview.Kind), FileName: preview.FileName, IsCommitted: preview.IsCommitted,
+		LocationID: preview.LocationID, VendorID: preview.VendorID,
 		Columns: mapSlice(preview.Columns, func(column importer.Column) generated.ImportColumn {
 			return generated.ImportColumn{Index: column.Index, Header: column.Header, Field: generated.ImportField(column.Field), Samples: column.Samples}
 		}),
@@ -98,6 +114,7 @@ func presentImportPreview(preview *importer.Preview) generated.ImportPreviewJSON
 		Summary: generated.ImportSummary{
 			RowCount: summary.RowCount, CreatedCount: summary.CreatedCount, UpdatedCount: summary.UpdatedCount,
 			UnchangedCount: summary.UnchangedCount, InvalidRowCount: summary.InvalidRowCount, TotalQuantity: summary.TotalQuantity,
+			NewVendorCount: lo.EmptyableToPtr(summary.NewVendorCount),
 		},
 		Rows: mapSlice(preview.Rows, presentImportRow),
 		Errors: mapSlice(preview.Errors, func(rowError importer.RowError) generated.ImportRowError {
@@ -124,6 +141,20 @@ func presentImportRow(row importer.RowPreview) generated.ImportRow {
 	}
 	if row.UnitCost != nil {
 		presented.UnitCost = new(money.FormatUnitCost(*row.UnitCost))
+	}
+	if row.Price != nil {
+		presented.Price = presentImportPrice(*row.Price)
+	}
+	return presented
+}
+
+func presentImportPrice(price importer.PricePreview) *generated.ImportPrice {
+	presented := &generated.ImportPrice{
+		VendorName: price.VendorName, ItemNumber: price.ItemNumber, PackSize: price.PackSize,
+		PackPrice: money.FormatUnitCost(price.PackPrice), UnitCost: money.FormatUnitCost(price.GetUnitCost()),
+	}
+	if price.PackPriceBefore != nil {
+		presented.PackPriceBefore = new(money.FormatUnitCost(*price.PackPriceBefore))
 	}
 	return presented
 }

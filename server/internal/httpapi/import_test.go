@@ -93,3 +93,14 @@ func TestImportUploadRefusals(t *testing.T) {
 	}
 	assert.Zero(t, fixture.CountRows("imports"))
 }
+
+func TestImportReadsPriceListOfChosenVendor(t *testing.T) {
+	fixture := testfixture.New(t)
+	fixture.CreateItem(testfixture.Item{SKU: "GLV"})
+	vendor := testfixture.DecodeResponse[generated.Vendor](t, fixture.Send(fixture.Owner, http.MethodPost, "/vendors", testfixture.JSON{"name": "Acme"}), http.StatusCreated)
+
+	response := sendUpload(fixture, fixture.Owner, map[string]string{"file": "SKU,Pack,Price\nGLV,10,145\n", "kind": "price_list", "vendorId": vendor.ID.String()})
+
+	preview := testfixture.DecodeResponse[generated.ImportPreview](t, response, http.StatusCreated)
+	assert.Equal(t, &generated.ImportPrice{VendorName: "Acme", PackSize: 10, PackPrice: "145.00", UnitCost: "14.50"}, preview.Rows[0].Price)
+}

@@ -20,6 +20,11 @@ const (
 	FieldUnitCost         Field = "unit_cost"
 	FieldQuantity         Field = "quantity"
 	FieldReorderThreshold Field = "reorder_threshold"
+	FieldVendorName       Field = "vendor_name"
+	FieldVendorItemNumber Field = "vendor_item_number"
+	FieldPackSize         Field = "pack_size"
+	FieldPackPrice        Field = "pack_price"
+	FieldUnitPrice        Field = "unit_price"
 )
 
 // These fields are recognized by header only. They are never stored and show as ignored.
@@ -27,16 +32,13 @@ const (
 	// fieldStockPart is a lot or bin, which splits one item's quantity over several rows.
 	fieldStockPart Field = "stock_part"
 	fieldLocation  Field = "location"
+	// fieldPrice is a price whose header does not say whether it is for a pack or for a unit.
+	fieldPrice Field = "price"
 )
-
-// mappableFields lists the fields in the order in which a row is validated.
-var mappableFields = []Field{
-	FieldSKU, FieldProductName, FieldVariantName, FieldCategory, FieldUnit, FieldUnitCost, FieldQuantity, FieldReorderThreshold,
-}
 
 // headerSynonyms lists each field's headers, best first. A header must match in full, so that
 // "Vendor name" is not a name and "Quantity per package" is not a quantity. "Price" and
-// "Unit price" are absent because they usually mean the selling price.
+// "Unit price" are not a cost, because in a product list they usually mean the selling price.
 var headerSynonyms = map[Field]string{
 	FieldSKU: `sku, variant sku, item sku, product sku, sku code, sku no, product code, item code, item no, product no,
 		stock code, stock no, part no, article no, catalog no, cat no, item id, product id, code, ref, reference`,
@@ -54,6 +56,17 @@ var headerSynonyms = map[Field]string{
 		opening quantity, opening stock, ob qoh`,
 	FieldReorderThreshold: `reorder threshold, reorder point, reorder level, reorder at, low stock threshold, threshold,
 		minimum level, min level, minimum stock, min stock, minimum quantity, min quantity, min qty, minimum, min, par level, par`,
+	FieldVendorName: `vendor name, supplier name, vendor, supplier, distributor name, distributor`,
+	FieldVendorItemNumber: `vendor item no, supplier item no, vendor sku, supplier sku, vendor item code, supplier item code,
+		vendor part no, supplier part no, vendor product code, supplier product code, vendor catalog no, supplier catalog no,
+		vendor item, supplier item, order no, order code`,
+	FieldPackSize: `pack size, package size, case size, units per pack, units per package, units per case,
+		quantity per pack, quantity per package, quantity per case, qty per pack, qty per package, qty per case,
+		pack quantity, pack qty, case quantity, case qty, case pack, pack`,
+	FieldPackPrice: `pack price, package price, case price, price per pack, price per package, price per case,
+		pack cost, package cost, case cost, cost per pack, cost per package, cost per case`,
+	FieldUnitPrice: `unit price, price per unit, price each, each price`,
+	fieldPrice:     `your price, contract price, net price, vendor price, supplier price, price, list price`,
 	fieldStockPart: `lot, lot no, lot code, batch, batch no, serial no, bin, bin location, bin no, shelf`,
 	fieldLocation:  `location, location name, site, warehouse, warehouse name, clinic, office, store, branch`,
 }

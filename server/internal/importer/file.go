@@ -11,12 +11,15 @@ import (
 // parsedFile is a file as the user's options interpret it. It depends on no stored catalog or stock.
 type parsedFile struct {
 	table            table
+	kind             Kind
 	mapping          columnMapping
 	questions        []Question
 	decimalSeparator spreadsheet.DecimalSeparator
 	rowCount         int
 	// items holds the SKUs whose rows are all valid, in file order.
-	items  []item
+	items []item
+	// prices holds the valid rows of a price list, which has no items.
+	prices []priceRow
 	errors []RowError
 }
 
@@ -25,24 +28,35 @@ type parsedFile struct {
 func parseFile(sheets []spreadsheet.Sheet, options Options, otherLocationNames []string) *parsedFile {
 	questions := questionList{answers: options.Answers}
 	file := &parsedFile{table: newTable(chooseSheet(sheets, &questions))}
-	file.mapping = mapColumns(file.table, options.Columns, &questions)
+	file.kind = chooseKind(file.table, options)
+	file.mapping = mapColumns(file.table, file.kind, options.Columns, &questions)
 	file.decimalSeparator = chooseDecimalSeparator(file.table, file.mapping, &questions)
 	file.questions = questions.items
 
 	rows := slices.DeleteFunc(slices.Clone(file.table.rows), file.isIgnoredRow)
 	file.rowCount = len(rows)
-	if file.mapping.hasField(FieldSKU) {
-		rows = file.rejectMisplacedRows(rows, otherLocationNames)
+	if !file.mapping.hasField(FieldSKU) {
+		return file
+	}
+	rows = file.rejectMisplacedRows(rows, otherLocationNames)
+	if file.kind == KindPriceList {
+		file.parsePrices(rows)
+	} else {
 		file.parseItems(rows)
 	}
 	return file
 }
 
+// hasValues reports whether a column that is mapped to one of fields holds a value.
+func (f *parsedFile) hasValues(fields ...Field) bool {
+	return slices.ContainsFunc(fields, func(field Field) bool {
+		return f.mapping.hasField(field) && f.table.hasValues(f.mapping[field])
+	})
+}
+
 // hasStockValues reports whether the file needs a location.
 func (f *parsedFile) hasStockValues() bool {
-	return slices.ContainsFunc(f.table.rows, func(row spreadsheet.Row) bool {
-		return f.mapping.getCell(row, FieldQuantity).Text != "" || f.mapping.getCell(row, FieldReorderThreshold).Text != ""
-	})
+	return f.hasValues(FieldQuantity, FieldReorderThreshold)
 }
 
 func (f *parsedFile) isIgnoredRow(row spreadsheet.Row) bool {

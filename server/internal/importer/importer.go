@@ -1,7 +1,7 @@
-// Package importer creates and updates products and stock levels from a spreadsheet.
+// Package importer creates and updates products and stock levels, or vendor prices, from a spreadsheet.
 //
-// A file passes through three stages: parseFile turns cells into items, buildPlan compares the items
-// with stored rows, and applyPlan writes the differences. A preview stops after the second.
+// A file passes through three stages: parseFile turns cells into values, buildPlan compares the values
+// with stored rows, and applyChanges writes the differences. A preview stops after the second.
 package importer
 
 import (
@@ -10,6 +10,7 @@ import (
 
 	"github.com/google/uuid"
 
+	"parwell.app/server/internal/activity"
 	"parwell.app/server/internal/apperror"
 	"parwell.app/server/internal/authorization"
 	"parwell.app/server/internal/catalog"
@@ -27,11 +28,11 @@ var (
 	ErrAlreadyCommitted = apperror.New(apperror.KindConflict, "import_already_committed", "This file has already been imported.")
 )
 
-// UploadInput is a file with the location, if any, that its quantities belong to.
+// UploadInput is a file with its first options.
 type UploadInput struct {
-	FileName   string
-	Content    []byte
-	LocationID *uuid.UUID
+	FileName string
+	Content  []byte
+	Options  Options
 }
 
 // CreateImport stores a readable file and returns its preview. It also deletes expired uploads.
@@ -42,7 +43,7 @@ func CreateImport(ctx context.Context, db *database.Database, actor authorizatio
 	return database.RunInTransaction(ctx, db, func(tx *database.Transaction) (*Preview, error) {
 		stored := &upload{
 			ID: model.NewID(), OrgID: actor.OrgID, MemberID: actor.MemberID, CreatedAt: tx.Now,
-			FileName: normalizeFileName(input.FileName), Content: input.Content, Options: Options{LocationID: input.LocationID},
+			FileName: normalizeFileName(input.FileName), Content: input.Content, Options: input.Options,
 		}
 		preview, err := previewUpload(tx, actor, stored)
 		if err != nil {
@@ -88,7 +89,7 @@ func CommitImport(ctx context.Context, db *database.Database, actor authorizatio
 		if err := importPlan.checkReady(stored.Options); err != nil {
 			return nil, err
 		}
-		if err := applyPlan(tx, actor, importPlan, stored); err != nil {
+		if err := importPlan.changes.applyChanges(tx, actor, stored); err != nil {
 			return nil, err
 		}
 		stored.Content, stored.CommittedAt = nil, &tx.Now
@@ -110,6 +111,25 @@ func previewUpload(tx *database.Transaction, actor authorization.Actor, stored *
 		return nil, err
 	}
 	return importPlan.buildPreview(stored), nil
+}
+
+// appendImportEntry logs the import as one action, unless it changed nothing.
+func appendImportEntry(tx *database.Transaction, actor authorization.Actor, preview *Preview) error {
+	summary := preview.Summary
+	if summary.CreatedCount+summary.UpdatedCount == 0 {
+		return nil
+	}
+	entry := model.ActivityEntry{
+		EntityType: model.EntityImport, EntityID: preview.ID.String(), EntityName: preview.FileName, Action: "committed",
+		After: model.Fields{
+			"kind": preview.Kind, "rowCount": summary.RowCount, "createdCount": summary.CreatedCount, "updatedCount": summary.UpdatedCount,
+			"unchangedCount": summary.UnchangedCount, "invalidRowCount": summary.InvalidRowCount, "totalQuantity": summary.TotalQuantity,
+		},
+	}
+	if preview.LocationID != nil {
+		entry.LocationIDs = model.UUIDArray{*preview.LocationID}
+	}
+	return activity.AppendEntry(tx, actor, entry)
 }
 
 func readSheets(content []byte) ([]spreadsheet.Sheet, error) {

@@ -11,6 +11,28 @@ import (
 	"parwell.app/server/internal/model"
 )
 
+// locationChoice is the location of a file's quantities, among the organization's active ones.
+type locationChoice struct {
+	// locationID is nil when none was chosen.
+	locationID      *uuid.UUID
+	activeLocations []model.Location
+}
+
+func loadLocations(tx *database.Transaction, actor authorization.Actor, requestedID *uuid.UUID) (locationChoice, error) {
+	locations, err := database.FindAll[model.Location](tx.Where("org_id = ? AND NOT archived", actor.OrgID))
+	if err != nil {
+		return locationChoice{}, err
+	}
+	locationID, err := chooseLocation(actor, locations, requestedID)
+	return locationChoice{locationID: locationID, activeLocations: locations}, err
+}
+
+func (c locationChoice) listOtherNames() []string {
+	return lo.FilterMap(c.activeLocations, func(location model.Location, _ int) (string, bool) {
+		return location.Name, c.locationID != nil && location.ID != *c.locationID
+	})
+}
+
 // chooseLocation returns the requested location, or else the actor's only one, or else nil.
 func chooseLocation(actor authorization.Actor, activeLocations []model.Location, requestedID *uuid.UUID) (*uuid.UUID, error) {
 	if requestedID == nil {

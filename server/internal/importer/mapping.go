@@ -2,6 +2,7 @@ package importer
 
 import (
 	"fmt"
+	"regexp"
 	"slices"
 	"strconv"
 
@@ -9,6 +10,9 @@ import (
 )
 
 const sampleCount = 3
+
+// perUnitHeaderPattern matches a header such as "Unit cost" or "Price (each)".
+var perUnitHeaderPattern = regexp.MustCompile(`(?i)unit|each|per ?item|\b(ea|pcs)\b`)
 
 // columnMapping holds the column index of each mapped field.
 type columnMapping map[Field]int
@@ -26,26 +30,68 @@ func (m columnMapping) getCell(row spreadsheet.Row, field Field) spreadsheet.Cel
 	return spreadsheet.Cell{}
 }
 
-// mapColumns applies the user's corrections, then proposes a column for each remaining field.
-func mapColumns(source table, corrections []ColumnCorrection, questions *questionList) columnMapping {
-	mapping := columnMapping{}
-	isCorrected := map[int]bool{}
+// columnMapper builds a mapping in which no column has two fields.
+type columnMapper struct {
+	source    table
+	questions *questionList
+	mapping   columnMapping
+	isTaken   map[int]bool
+}
+
+// mapColumns applies the user's corrections, then proposes a column for each remaining field of kind.
+func mapColumns(source table, kind Kind, corrections []ColumnCorrection, questions *questionList) columnMapping {
+	mapper := columnMapper{source: source, questions: questions, mapping: columnMapping{}, isTaken: map[int]bool{}}
 	for _, correction := range corrections {
-		isCorrected[correction.Index] = true
+		mapper.isTaken[correction.Index] = true
 		if correction.Field != FieldIgnored {
-			mapping[correction.Field] = correction.Index
+			mapper.mapping[correction.Field] = correction.Index
 		}
 	}
-	for _, field := range mappableFields {
-		if mapping.hasField(field) {
-			continue
-		}
-		candidates := slices.DeleteFunc(findColumns(source, field), func(index int) bool { return isCorrected[index] })
-		if columnIndex, isChosen := chooseColumn(source, field, candidates, questions); isChosen {
-			mapping[field] = columnIndex
+	for _, field := range fieldsByKind[kind] {
+		mapper.proposeColumn(field, findColumns(source, field))
+	}
+	if kind == KindPriceList {
+		mapper.proposeVendorItemNumber()
+		mapper.proposePrice()
+	}
+	return mapper.mapping
+}
+
+// proposeColumn maps an unmapped field to the best of candidates that is not taken.
+func (m columnMapper) proposeColumn(field Field, candidates []int) {
+	if m.mapping.hasField(field) {
+		return
+	}
+	candidates = slices.DeleteFunc(candidates, func(index int) bool { return m.isTaken[index] })
+	if columnIndex, isChosen := chooseColumn(m.source, field, candidates, m.questions); isChosen {
+		m.mapping[field], m.isTaken[columnIndex] = columnIndex, true
+	}
+}
+
+// proposeVendorItemNumber takes a second code column, such as "Item #" beside "SKU", as the vendor's.
+func (m columnMapper) proposeVendorItemNumber() {
+	if m.mapping.hasField(FieldSKU) {
+		m.proposeColumn(FieldVendorItemNumber, findColumns(m.source, FieldSKU))
+	}
+}
+
+// proposePrice falls back on a header such as "Price" or "Cost". Beside a pack size, that is the
+// pack's price unless the header says otherwise.
+func (m columnMapper) proposePrice() {
+	hasValues := func(field Field) bool { return m.mapping.hasField(field) && m.source.hasValues(m.mapping[field]) }
+	if hasValues(FieldPackPrice) || hasValues(FieldUnitPrice) {
+		return
+	}
+	var packColumns, unitColumns []int
+	for _, index := range slices.Concat(findColumns(m.source, fieldPrice), findColumns(m.source, FieldUnitCost)) {
+		if hasValues(FieldPackSize) && !perUnitHeaderPattern.MatchString(m.source.getColumnName(index)) {
+			packColumns = append(packColumns, index)
+		} else {
+			unitColumns = append(unitColumns, index)
 		}
 	}
-	return mapping
+	m.proposeColumn(FieldPackPrice, packColumns)
+	m.proposeColumn(FieldUnitPrice, unitColumns)
 }
 
 // findColumns returns the indexes of the columns whose header names field, best synonym first.
@@ -67,7 +113,7 @@ func chooseColumn(source table, field Field, candidates []int, questions *questi
 	if len(candidates) == 0 {
 		return 0, false
 	}
-	populated := slices.DeleteFunc(slices.Clone(candidates), func(index int) bool { return len(listSamples(source, index)) == 0 })
+	populated := slices.DeleteFunc(slices.Clone(candidates), func(index int) bool { return !source.hasValues(index) })
 	if len(populated) == 0 {
 		return candidates[0], true
 	}

@@ -3,61 +3,65 @@ package importer
 import (
 	"fmt"
 	"slices"
-	"strings"
 
-	"github.com/google/uuid"
 	"github.com/samber/lo"
 
 	"parwell.app/server/internal/authorization"
 	"parwell.app/server/internal/database"
-	"parwell.app/server/internal/model"
 	"parwell.app/server/internal/spreadsheet"
 )
 
-// plan is a file compared with the stored catalog and stock.
+// kindPlan is the part of a plan that depends on the kind of file.
+type kindPlan interface {
+	listBlockers() []string
+	// describeChanges adds the rows and their counts to preview.
+	describeChanges(preview *Preview)
+	// applyChanges writes a plan that was built under catalog.LockCatalog.
+	applyChanges(tx *database.Transaction, actor authorization.Actor, stored *upload) error
+}
+
+// plan is a file compared with the stored rows.
 type plan struct {
 	file    *parsedFile
-	matches []matchedItem
-	// locationID is nil when none was chosen.
-	locationID      *uuid.UUID
-	activeLocations []model.Location
-	// categories is keyed by lower-case name.
-	categories map[string]model.Category
-	// levels holds the stock levels at locationID before the import, by variant id.
-	levels map[uuid.UUID]model.StockLevel
+	changes kindPlan
 }
 
 func buildPlan(tx *database.Transaction, actor authorization.Actor, sheets []spreadsheet.Sheet, options Options) (*plan, error) {
-	locations, err := database.FindAll[model.Location](tx.Where("org_id = ? AND NOT archived", actor.OrgID))
+	locations, err := loadLocations(tx, actor, options.LocationID)
 	if err != nil {
 		return nil, err
 	}
-	locationID, err := chooseLocation(actor, locations, options.LocationID)
+	file := parseFile(sheets, options, locations.listOtherNames())
+	if err := authorizeKind(actor, file.kind); err != nil {
+		return nil, err
+	}
+	if err := validateCorrections(options.Columns, file.kind, file.table.columnCount); err != nil {
+		return nil, err
+	}
+	importPlan := &plan{file: file}
+	if file.kind == KindPriceList {
+		importPlan.changes, err = buildPricePlan(tx, actor, file, options.VendorID)
+	} else {
+		importPlan.changes, err = buildProductPlan(tx, actor, file, locations)
+	}
 	if err != nil {
 		return nil, err
 	}
-	file := parseFile(sheets, options, lo.FilterMap(locations, func(location model.Location, _ int) (string, bool) {
-		return location.Name, locationID != nil && location.ID != *locationID
-	}))
-	if err := validateCorrections(options.Columns, file.table.columnCount); err != nil {
-		return nil, err
-	}
-	categories, err := database.FindAll[model.Category](tx.Where("org_id = ?", actor.OrgID))
-	if err != nil {
-		return nil, err
-	}
-	products, err := loadProducts(tx, actor, file.items)
-	if err != nil {
-		return nil, err
-	}
-	levels, err := loadLevels(tx, products, locationID)
-	if err != nil {
-		return nil, err
-	}
-	categoriesByName := lo.KeyBy(categories, func(category model.Category) string { return strings.ToLower(category.Name) })
-	matches := matchItems(file, products, categoriesByName)
 	slices.SortStableFunc(file.errors, func(first, second RowError) int { return first.RowNumber - second.RowNumber })
-	return &plan{file: file, matches: matches, locationID: locationID, activeLocations: locations, categories: categoriesByName, levels: levels}, nil
+	return importPlan, nil
+}
+
+func (p *plan) buildPreview(stored *upload) *Preview {
+	preview := &Preview{
+		ID: stored.ID, Kind: p.file.kind, FileName: stored.FileName, IsCommitted: stored.CommittedAt != nil,
+		Columns:   describeColumns(p.file.table, p.file.mapping),
+		Questions: p.file.questions,
+		Blockers:  p.listBlockers(),
+		Summary:   Summary{RowCount: p.file.rowCount, InvalidRowCount: p.countInvalidRows()},
+		Errors:    lo.Slice(p.file.errors, 0, previewRowCount),
+	}
+	p.changes.describeChanges(preview)
+	return preview
 }
 
 func (p *plan) listBlockers() []string {
@@ -68,10 +72,7 @@ func (p *plan) listBlockers() []string {
 	if !p.file.mapping.hasField(FieldSKU) {
 		blockers = append(blockers, "Choose the column that holds each item's SKU or code.")
 	}
-	if p.locationID == nil && p.file.hasStockValues() {
-		blockers = append(blockers, "Choose the location that these quantities and thresholds belong to.")
-	}
-	return blockers
+	return append(blockers, p.changes.listBlockers()...)
 }
 
 // checkReady returns the first reason why the plan cannot be committed.

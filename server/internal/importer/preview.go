@@ -2,15 +2,22 @@ package importer
 
 import (
 	"github.com/google/uuid"
+	"github.com/samber/lo"
 	"github.com/shopspring/decimal"
+
+	"parwell.app/server/internal/model"
 )
+
+const previewRowCount = 100
 
 // Preview describes what an upload changes, or has changed once it is committed.
 type Preview struct {
 	ID          uuid.UUID
+	Kind        Kind
 	FileName    string
 	IsCommitted bool
 	LocationID  *uuid.UUID
+	VendorID    *uuid.UUID
 	Columns     []Column
 	Questions   []Question
 	// Blockers are messages for the user about what prevents a commit.
@@ -19,6 +26,22 @@ type Preview struct {
 	// Rows and Errors hold at most previewRowCount elements each.
 	Rows   []RowPreview
 	Errors []RowError
+}
+
+// addRow counts row, and lists it while there are fewer than previewRowCount.
+func (p *Preview) addRow(row RowPreview) {
+	switch row.Effect {
+	case EffectCreate:
+		p.Summary.CreatedCount++
+	case EffectUpdate:
+		p.Summary.UpdatedCount++
+	case EffectUnchanged:
+		p.Summary.UnchangedCount++
+	}
+	p.Summary.TotalQuantity += lo.FromPtr(row.Quantity)
+	if len(p.Rows) < previewRowCount {
+		p.Rows = append(p.Rows, row)
+	}
 }
 
 // Column is a column of the file with the field that it is mapped to.
@@ -51,19 +74,20 @@ type Summary struct {
 	UnchangedCount  int
 	InvalidRowCount int
 	TotalQuantity   int
+	NewVendorCount  int
 }
 
-// Effect is what an import does to one variant.
+// Effect is what an import does to one variant or vendor item.
 type Effect string
 
-// The effects of an import on a variant.
+// The effects of an import.
 const (
 	EffectCreate    Effect = "create"
 	EffectUpdate    Effect = "update"
 	EffectUnchanged Effect = "unchanged"
 )
 
-// RowPreview is the result for one variant. Optional values are set when the file gives them.
+// RowPreview is the result for one variant or vendor item. Optional values are set when the file gives them.
 type RowPreview struct {
 	RowNumber        int
 	Effect           Effect
@@ -76,6 +100,15 @@ type RowPreview struct {
 	QuantityBefore   *int
 	Quantity         *int
 	ReorderThreshold *int
+	Price            *PricePreview
+}
+
+// PricePreview is the vendor item that a row of a price list gives. PackPriceBefore is nil for a new one.
+type PricePreview struct {
+	VendorName string
+	ItemNumber string
+	model.Pack
+	PackPriceBefore *decimal.Decimal
 }
 
 // RowError is a problem with one cell. Message is written for the user.

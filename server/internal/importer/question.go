@@ -59,7 +59,7 @@ func chooseDecimalSeparator(source table, mapping columnMapping, questions *ques
 		if isTotalsRow(row, mapping.getCell(row, FieldSKU).Text) {
 			continue
 		}
-		for _, field := range []Field{FieldUnitCost, FieldQuantity, FieldReorderThreshold} {
+		for _, field := range []Field{FieldUnitCost, FieldQuantity, FieldReorderThreshold, FieldPackSize, FieldPackPrice, FieldUnitPrice} {
 			cell := spreadsheet.TrimCurrency(mapping.getCell(row, field))
 			isUsed[spreadsheet.DetectDecimalSeparator(cell.Text)] = true
 			if exampleAddress == "" && spreadsheet.IsAmbiguousNumber(cell) {

@@ -12,12 +12,13 @@ import (
 	"parwell.app/server/internal/stock"
 )
 
-// These limits equal those of the product schemas in the API contract.
+// These limits equal those of the product and vendor item schemas in the API contract.
 const (
-	maxSKULength     = 100
+	maxCodeLength    = 100
 	maxNameLength    = 200
 	maxUnitLength    = 50
 	maxVariantCount  = 200
+	maxPackSize      = 1_000_000
 	unitCostDecimals = 4
 )
 
@@ -40,15 +41,24 @@ type rowParser struct {
 	file   *parsedFile
 	row    spreadsheet.Row
 	errors []RowError
+	// hasAmbiguousNumber is true when a cell cannot be read until a question is answered.
+	hasAmbiguousNumber bool
+}
+
+func (p *rowParser) checkFieldCount() (isValid bool) {
+	if !p.file.table.hasExtraFields(p.row) {
+		return true
+	}
+	p.errors = append(p.errors, RowError{
+		RowNumber: p.row.Number,
+		Column:    p.file.table.getColumnName(len(p.row.Cells) - 1),
+		Message:   "This row has more cells than the header. Put quotation marks around values that contain a comma or semicolon.",
+	})
+	return false
 }
 
 func (p *rowParser) parseItem() item {
-	if p.file.table.hasExtraFields(p.row) {
-		p.errors = append(p.errors, RowError{
-			RowNumber: p.row.Number,
-			Column:    p.file.table.getColumnName(len(p.row.Cells) - 1),
-			Message:   "This row has more cells than the header. Put quotation marks around values that contain a comma or semicolon.",
-		})
+	if !p.checkFieldCount() {
 		return item{}
 	}
 	return item{
@@ -57,21 +67,26 @@ func (p *rowParser) parseItem() item {
 		variantName:      p.parseText(FieldVariantName, maxNameLength),
 		category:         p.parseText(FieldCategory, maxNameLength),
 		unit:             p.parseText(FieldUnit, maxUnitLength),
-		unitCost:         p.parseUnitCost(),
-		quantity:         p.parseQuantity(FieldQuantity),
-		reorderThreshold: p.parseQuantity(FieldReorderThreshold),
+		unitCost:         p.parseAmount(FieldUnitCost, unitCostDecimals),
+		quantity:         p.parseInteger(FieldQuantity, stock.MaxQuantity),
+		reorderThreshold: p.parseInteger(FieldReorderThreshold, stock.MaxQuantity),
 	}
 }
 
 func (p *rowParser) parseSKU() string {
-	sku := p.parseText(FieldSKU, maxSKULength)
-	switch {
-	case sku == "":
+	sku := p.parseCode(FieldSKU)
+	if sku == "" {
 		p.addError(FieldSKU, "The SKU is missing.")
-	case shortenedNumberPattern.MatchString(sku):
-		p.addValueError(FieldSKU, "is a long code that the spreadsheet shortened. Format the column as text and enter it again.")
 	}
 	return sku
+}
+
+func (p *rowParser) parseCode(field Field) string {
+	code := p.parseText(field, maxCodeLength)
+	if shortenedNumberPattern.MatchString(code) {
+		p.addValueError(field, "is a long code that the spreadsheet shortened. Format the column as text and enter it again.")
+	}
+	return code
 }
 
 func (p *rowParser) parseText(field Field, maxLength int) string {
@@ -85,16 +100,16 @@ func (p *rowParser) parseText(field Field, maxLength int) string {
 	return text
 }
 
-func (p *rowParser) parseUnitCost() *decimal.Decimal {
-	value, isValid := p.parseNumber(FieldUnitCost, spreadsheet.TrimCurrency(p.file.mapping.getCell(p.row, FieldUnitCost)), maxUnitCost)
+func (p *rowParser) parseAmount(field Field, decimalCount int32) *decimal.Decimal {
+	value, isValid := p.parseNumber(field, spreadsheet.TrimCurrency(p.file.mapping.getCell(p.row, field)), maxUnitCost)
 	if !isValid {
 		return nil
 	}
-	return new(value.Round(unitCostDecimals))
+	return new(value.Round(decimalCount))
 }
 
-func (p *rowParser) parseQuantity(field Field) *int {
-	value, isValid := p.parseNumber(field, p.file.mapping.getCell(p.row, field), decimal.NewFromInt(stock.MaxQuantity))
+func (p *rowParser) parseInteger(field Field, maximum int64) *int {
+	value, isValid := p.parseNumber(field, p.file.mapping.getCell(p.row, field), decimal.NewFromInt(maximum))
 	if !isValid {
 		return nil
 	}
@@ -113,6 +128,7 @@ func (p *rowParser) parseNumber(field Field, cell spreadsheet.Cell, maximum deci
 	switch {
 	case errors.Is(err, spreadsheet.ErrAmbiguousNumber):
 		// An open question prevents the commit, so the row itself has no error.
+		p.hasAmbiguousNumber = true
 	case err != nil:
 		p.addValueError(field, "isn't a number.")
 	case value.IsNegative():

@@ -55,6 +55,10 @@ func (t table) getColumnName(columnIndex int) string {
 	return "Column " + spreadsheet.FormatColumnLetter(columnIndex)
 }
 
+func (t table) hasValues(columnIndex int) bool {
+	return slices.ContainsFunc(t.rows, func(row spreadsheet.Row) bool { return row.GetCell(columnIndex).Text != "" })
+}
+
 // hasExtraFields reports a CSV row whose values have shifted, usually because of an unquoted comma.
 func (t table) hasExtraFields(row spreadsheet.Row) bool {
 	if t.isWorkbook || len(t.header.Cells) == 0 {

@@ -2,7 +2,6 @@ package vendors
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"strings"
 
@@ -15,7 +14,6 @@ import (
 	"parwell.app/server/internal/catalog"
 	"parwell.app/server/internal/database"
 	"parwell.app/server/internal/model"
-	"parwell.app/server/internal/money"
 )
 
 // ErrItemExists is returned for a second price of one variant, pack size and vendor.
@@ -31,12 +29,8 @@ type ItemInput struct {
 // CreateItem records a vendor's price for a variant.
 func CreateItem(ctx context.Context, db *database.Database, actor authorization.Actor, vendorID uuid.UUID, input ItemInput) (*model.VendorItem, error) {
 	return database.RunInTransaction(ctx, db, func(tx *database.Transaction) (*model.VendorItem, error) {
-		item := &model.VendorItem{ID: model.NewID(), OrgID: actor.OrgID, VendorID: vendorID}
-		entry, err := saveItem(tx, actor, item, input, "item_added")
-		if err != nil {
-			return nil, err
-		}
-		return item, activity.AppendEntry(tx, actor, entry)
+		item := model.VendorItem{ID: model.NewID(), OrgID: actor.OrgID, VendorID: vendorID, VariantID: input.VariantID}
+		return saveItem(tx, actor, item, nil, input)
 	})
 }
 
@@ -50,13 +44,7 @@ func UpdateItem(ctx context.Context, db *database.Database, actor authorization.
 		if input.VariantID != item.VariantID {
 			return nil, apperror.NewFieldError("variantId", "A price can't be moved to another item. Add a new one instead.")
 		}
-		before := describeItem(*item)
-		entry, err := saveItem(tx, actor, item, input, "item_updated")
-		if err != nil {
-			return nil, err
-		}
-		entry.Before = before
-		return item, activity.AppendUpdate(tx, actor, entry)
+		return saveItem(tx, actor, *item, item, input)
 	})
 }
 
@@ -67,13 +55,14 @@ func DeleteItem(ctx context.Context, db *database.Database, actor authorization.
 		if err != nil {
 			return err
 		}
-		entry, err := newItemEntry(tx, actor, item, "item_removed")
+		change, err := loadItemChange(tx, actor, *item)
 		if err != nil {
 			return err
 		}
 		if err := tx.Delete(item).Error; err != nil {
 			return fmt.Errorf("delete vendor item %s: %w", itemID, err)
 		}
+		entry := change.newEntry(actionItemRemoved)
 		entry.Before = describeItem(*item)
 		return activity.AppendEntry(tx, actor, entry)
 	})
@@ -93,36 +82,24 @@ func lockItem(tx *database.Transaction, actor authorization.Actor, itemID uuid.U
 	return database.FindOne[model.VendorItem](tx.Where("org_id = ? AND id = ?", actor.OrgID, itemID).Scopes(database.LockForUpdate("vendor_items")))
 }
 
-// saveItem applies input to item, writes it, and returns an activity entry that holds the new values.
-func saveItem(tx *database.Transaction, actor authorization.Actor, item *model.VendorItem, input ItemInput, action string) (model.ActivityEntry, error) {
-	item.VariantID, item.ItemNumber, item.Pack = input.VariantID, strings.TrimSpace(input.ItemNumber), input.Pack
-	entry, err := newItemEntry(tx, actor, item, action)
+// saveItem applies input to item and writes it. stored is nil for a new item.
+func saveItem(tx *database.Transaction, actor authorization.Actor, item model.VendorItem, stored *model.VendorItem, input ItemInput) (*model.VendorItem, error) {
+	item.ItemNumber, item.Pack = strings.TrimSpace(input.ItemNumber), input.Pack
+	change, err := loadItemChange(tx, actor, item)
 	if err != nil {
-		return entry, err
+		return nil, err
 	}
-	entry.After = describeItem(*item)
-	err = database.UpsertAll(tx.DB, []model.VendorItem{*item})
-	if errors.Is(err, gorm.ErrDuplicatedKey) {
-		return entry, ErrItemExists
-	}
-	return entry, err
+	change.Stored = stored
+	const isDetail = false
+	return &item, SaveItems(tx, actor, []ItemChange{change}, isDetail)
 }
 
-// newItemEntry also establishes that the item's vendor and variant belong to the actor's organization.
-func newItemEntry(tx *database.Transaction, actor authorization.Actor, item *model.VendorItem, action string) (model.ActivityEntry, error) {
+// loadItemChange also establishes that the item's vendor and variant belong to the actor's organization.
+func loadItemChange(tx *database.Transaction, actor authorization.Actor, item model.VendorItem) (ItemChange, error) {
 	vendor, err := FindVendor(tx.DB, actor, item.VendorID)
 	if err != nil {
-		return model.ActivityEntry{}, err
+		return ItemChange{}, err
 	}
 	variant, err := catalog.GetVariant(tx.DB, actor, item.VariantID)
-	if err != nil {
-		return model.ActivityEntry{}, err
-	}
-	entry := newEntry(*vendor, action)
-	entry.Note = variant.FormatItemName()
-	return entry, nil
-}
-
-func describeItem(item model.VendorItem) model.Fields {
-	return model.Fields{"itemNumber": item.ItemNumber, "packSize": item.PackSize, "packPrice": money.FormatUnitCost(item.PackPrice)}
+	return ItemChange{Vendor: vendor, Variant: variant, Item: item}, err
 }

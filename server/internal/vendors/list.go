@@ -12,7 +12,7 @@ import (
 	"parwell.app/server/internal/searchtext"
 )
 
-// Detail is a vendor with the number of its items, and of its open orders at the actor's locations.
+// Detail is a vendor with the number of its items for active variants, and of its open orders at the actor's locations.
 type Detail struct {
 	model.Vendor
 	ItemCount      int
@@ -51,7 +51,10 @@ func selectDetails(query *gorm.DB, actor authorization.Actor) *gorm.DB {
 	openOrderCount := query.Table("purchase_orders").Select("count(*)").
 		Where("vendor_id = vendors.id AND status = ANY(?)", model.OpenOrderStatuses).
 		Scopes(actor.RestrictToLocations("location_id", nil))
+	itemCount := query.Table("vendor_items").Select("count(*)").
+		Joins("JOIN variants ON variants.id = vendor_items.variant_id JOIN products ON products.id = variants.product_id").
+		Where("vendor_items.vendor_id = vendors.id AND NOT variants.archived AND NOT products.archived")
 	return query.Table("vendors").
-		Select("vendors.*, (SELECT count(*) FROM vendor_items WHERE vendor_id = vendors.id) AS item_count, (?) AS open_order_count", openOrderCount).
+		Select("vendors.*, (?) AS item_count, (?) AS open_order_count", itemCount, openOrderCount).
 		Where("org_id = ?", actor.OrgID)
 }

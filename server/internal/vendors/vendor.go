@@ -34,15 +34,30 @@ type Input struct {
 // CreateVendor adds a vendor.
 func CreateVendor(ctx context.Context, db *database.Database, actor authorization.Actor, input Input) (*Detail, error) {
 	return database.RunInTransaction(ctx, db, func(tx *database.Transaction) (*Detail, error) {
-		vendor := model.Vendor{ID: model.NewID(), OrgID: actor.OrgID}
-		applyInput(&vendor, input)
-		if err := tx.Create(&vendor).Error; err != nil {
-			return nil, translateVendorError(fmt.Errorf("insert vendor %s: %w", vendor.ID, err))
-		}
-		entry := newEntry(vendor, activity.ActionCreated)
-		entry.After = describeVendor(vendor)
-		return &Detail{Vendor: vendor}, activity.AppendEntry(tx, actor, entry)
+		vendor := NewVendor(actor, input)
+		const isDetail = false
+		return &Detail{Vendor: vendor}, InsertVendors(tx, actor, []model.Vendor{vendor}, isDetail)
 	})
+}
+
+// NewVendor returns a vendor that is not yet stored.
+func NewVendor(actor authorization.Actor, input Input) model.Vendor {
+	vendor := model.Vendor{ID: model.NewID(), OrgID: actor.OrgID}
+	applyInput(&vendor, input)
+	return vendor
+}
+
+// InsertVendors stores new vendors and their activity entries in batches.
+func InsertVendors(tx *database.Transaction, actor authorization.Actor, newVendors []model.Vendor, isDetail bool) error {
+	if err := database.InsertAll(tx.DB, newVendors); err != nil {
+		return translateVendorError(err)
+	}
+	entries := make([]model.ActivityEntry, len(newVendors))
+	for index, vendor := range newVendors {
+		entries[index] = newEntry(vendor, activity.ActionCreated)
+		entries[index].After, entries[index].IsDetail = describeVendor(vendor), isDetail
+	}
+	return activity.AppendEntry(tx, actor, entries...)
 }
 
 // UpdateVendor replaces a vendor's details.

@@ -4,36 +4,14 @@ import (
 	"github.com/samber/lo"
 )
 
-const previewRowCount = 100
-
-func (p *plan) buildPreview(stored *upload) *Preview {
-	preview := &Preview{
-		ID: stored.ID, FileName: stored.FileName, IsCommitted: stored.CommittedAt != nil, LocationID: p.locationID,
-		Columns:   describeColumns(p.file.table, p.file.mapping),
-		Questions: p.file.questions,
-		Blockers:  p.listBlockers(),
-		Summary:   Summary{RowCount: p.file.rowCount, InvalidRowCount: p.countInvalidRows()},
-		Errors:    lo.Slice(p.file.errors, 0, previewRowCount),
-	}
+func (p *productPlan) describeChanges(preview *Preview) {
+	preview.LocationID = p.locationID
 	for _, match := range p.matches {
-		effect := p.getEffect(match)
-		switch effect {
-		case EffectCreate:
-			preview.Summary.CreatedCount++
-		case EffectUpdate:
-			preview.Summary.UpdatedCount++
-		case EffectUnchanged:
-			preview.Summary.UnchangedCount++
-		}
-		preview.Summary.TotalQuantity += lo.FromPtr(match.quantity)
-		if len(preview.Rows) < previewRowCount {
-			preview.Rows = append(preview.Rows, p.describeRow(match, effect))
-		}
+		preview.addRow(p.describeRow(match))
 	}
-	return preview
 }
 
-func (p *plan) getEffect(match matchedItem) Effect {
+func (p *productPlan) getEffect(match matchedItem) Effect {
 	if match.isNew() {
 		return EffectCreate
 	}
@@ -50,10 +28,10 @@ func (p *plan) getEffect(match matchedItem) Effect {
 	return EffectUnchanged
 }
 
-func (p *plan) describeRow(match matchedItem, effect Effect) RowPreview {
+func (p *productPlan) describeRow(match matchedItem) RowPreview {
 	variant := match.getVariant()
 	row := RowPreview{
-		RowNumber: match.rowNumbers[0], Effect: effect,
+		RowNumber: match.rowNumbers[0], Effect: p.getEffect(match),
 		SKU: variant.SKU, ProductName: match.product.getValues().name, VariantName: variant.Name,
 		Category: match.category, Unit: match.unit, UnitCost: match.unitCost,
 		Quantity: match.quantity, ReorderThreshold: match.reorderThreshold,

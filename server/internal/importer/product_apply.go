@@ -5,7 +5,6 @@ import (
 
 	"github.com/samber/lo"
 
-	"parwell.app/server/internal/activity"
 	"parwell.app/server/internal/authorization"
 	"parwell.app/server/internal/catalog"
 	"parwell.app/server/internal/database"
@@ -13,18 +12,17 @@ import (
 	"parwell.app/server/internal/stock"
 )
 
-// applyPlan writes a plan that was built under catalog.LockCatalog.
-func applyPlan(tx *database.Transaction, actor authorization.Actor, importPlan *plan, stored *upload) error {
-	if err := saveCatalog(tx, actor, importPlan); err != nil {
+func (p *productPlan) applyChanges(tx *database.Transaction, actor authorization.Actor, stored *upload) error {
+	if err := saveCatalog(tx, actor, p); err != nil {
 		return err
 	}
-	if err := stock.CreateMissingLevels(tx, actor, importPlan.listMissingLevels()); err != nil {
+	if err := stock.CreateMissingLevels(tx, actor, p.listMissingLevels()); err != nil {
 		return err
 	}
-	return saveStock(tx, actor, importPlan, stock.Source{Type: model.SourceImport, ID: stored.ID, Label: stored.FileName})
+	return saveStock(tx, actor, p, stock.Source{Type: model.SourceImport, ID: stored.ID, Label: stored.FileName})
 }
 
-func saveCatalog(tx *database.Transaction, actor authorization.Actor, importPlan *plan) error {
+func saveCatalog(tx *database.Transaction, actor authorization.Actor, importPlan *productPlan) error {
 	var newCategories []model.Category
 	var changes []catalog.ProductChange
 	for _, draft := range lo.UniqMap(importPlan.matches, func(match matchedItem, _ int) *productDraft { return match.product }) {
@@ -44,7 +42,7 @@ func saveCatalog(tx *database.Transaction, actor authorization.Actor, importPlan
 
 // listMissingLevels stocks a new variant at the chosen location, or at every active one when none is
 // chosen. It stocks a stored variant only where the file gives it a quantity or threshold.
-func (p *plan) listMissingLevels() []model.StockLevelKey {
+func (p *productPlan) listMissingLevels() []model.StockLevelKey {
 	locations := lo.Filter(p.activeLocations, func(location model.Location, _ int) bool {
 		return p.locationID == nil || location.ID == *p.locationID
 	})
@@ -60,7 +58,7 @@ func (p *plan) listMissingLevels() []model.StockLevelKey {
 	return keys
 }
 
-func saveStock(tx *database.Transaction, actor authorization.Actor, importPlan *plan, source stock.Source) error {
+func saveStock(tx *database.Transaction, actor authorization.Actor, importPlan *productPlan, source stock.Source) error {
 	matches := lo.Filter(importPlan.matches, func(match matchedItem, _ int) bool { return match.hasStockValues() })
 	keys := lo.Map(matches, func(match matchedItem, _ int) model.StockLevelKey {
 		return model.StockLevelKey{LocationID: *importPlan.locationID, VariantID: match.getVariant().ID}
@@ -85,23 +83,4 @@ func saveStock(tx *database.Transaction, actor authorization.Actor, importPlan *
 	}
 	_, err = stock.ApplyMovements(tx, actor, levels, change)
 	return err
-}
-
-// appendImportEntry logs the import as one action, unless it changed nothing.
-func appendImportEntry(tx *database.Transaction, actor authorization.Actor, preview *Preview) error {
-	summary := preview.Summary
-	if summary.CreatedCount+summary.UpdatedCount == 0 {
-		return nil
-	}
-	entry := model.ActivityEntry{
-		EntityType: model.EntityImport, EntityID: preview.ID.String(), EntityName: preview.FileName, Action: "committed",
-		After: model.Fields{
-			"rowCount": summary.RowCount, "createdCount": summary.CreatedCount, "updatedCount": summary.UpdatedCount,
-			"unchangedCount": summary.UnchangedCount, "invalidRowCount": summary.InvalidRowCount, "totalQuantity": summary.TotalQuantity,
-		},
-	}
-	if preview.LocationID != nil {
-		entry.LocationIDs = model.UUIDArray{*preview.LocationID}
-	}
-	return activity.AppendEntry(tx, actor, entry)
 }
