@@ -8,6 +8,6 @@ export default defineConfig({
     { name: '@hey-api/client-axios', throwOnError: true, baseUrl: false },
     '@hey-api/sdk',
     // Forms reuse the named schemas, so that each input's rules are declared once.
-    { name: 'zod', requests: false, responses: false },
+    { name: 'zod', requests: false, responses: false, dates: { offset: true } },
   ],
 });

@@ -2,7 +2,8 @@ import type { Page } from '@playwright/test';
 
 import { getMe, listLocations, signOut } from '@/services/api/generated';
 
-import { type Account, createCredentials, createMember, createUser } from './support/accounts';
+import { createCredentials, createMember, createUser } from './support/accounts';
+import { getButton, getTextbox } from './support/catalog';
 import { expect, test } from './support/fixtures';
 import {
   abortRequests,
@@ -10,26 +11,11 @@ import {
   dropResponses,
   suspendRequests,
 } from './support/network';
-
-const getField = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
-const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
-
-async function submitSignIn(page: Page, { email, password }: Pick<Account, 'email' | 'password'>) {
-  await getField(page, 'Email').fill(email);
-  await getField(page, 'Password').fill(password);
-  await getButton(page, 'Sign in').click();
-}
-
-async function submitSignUp(page: Page, { email, password }: Pick<Account, 'email' | 'password'>) {
-  await getField(page, 'Your name').fill('Dana Whitfield');
-  await getField(page, 'Email').fill(email);
-  await getField(page, 'Password').fill(password);
-  await getButton(page, 'Create account').click();
-}
+import { submitSignIn, submitSignUp } from './support/signIn';
 
 async function submitOrganization(page: Page) {
-  await getField(page, 'Organization name').fill('Lakeside Dental');
-  await getField(page, 'First location').fill('Downtown');
+  await getTextbox(page, 'Organization name').fill('Lakeside Dental');
+  await getTextbox(page, 'First location').fill('Downtown');
   await getButton(page, 'Create organization').click();
 }
 
@@ -152,4 +138,70 @@ test('a revoked session returns to sign-in with an explanation', async ({
 
   await expect(page).toHaveURL('/sign-in');
   await expect(page.getByRole('status')).toContainText(/sign in/i);
+});
+
+test('a member changes their name', async ({ page, owner, openAs }) => {
+  await openAs(owner, '/settings');
+
+  await getButton(page, /^Edit name/).click();
+  await getTextbox(page, 'Your name').fill('Dana Ortiz');
+  await getButton(page, 'Save changes').click();
+
+  await expect(page.getByRole('heading', { name: 'Dana Ortiz' })).toBeVisible();
+});
+
+test('the owner changes the time zone', async ({ page, owner, openAs }) => {
+  await openAs(owner, '/settings');
+
+  await getButton(page, 'Edit organization').click();
+  await getButton(page, 'Time zone: America/Chicago').click();
+  await page.getByRole('searchbox').fill('new york');
+  await page.getByRole('radio', { name: 'America/New York' }).click();
+  await getButton(page, 'Save changes').click();
+
+  await expect(page.getByText('Organization saved')).toBeVisible();
+  const { data: me } = await getMe({ client: owner.client });
+  expect(me.organization?.timeZone).toBe('America/New_York');
+});
+
+test('signing out everywhere revokes the session of another device', async ({ page, owner }) => {
+  await page.goto('/');
+  await submitSignIn(page, owner);
+  await expect(page).toHaveURL('/dashboard');
+  await page.goto('/settings');
+
+  await getButton(page, /^Sign out everywhere/).click();
+  await page.getByRole('alertdialog').getByRole('button', { name: 'Sign out everywhere' }).click();
+
+  await expect(page).toHaveURL('/sign-in');
+  await expect(getMe({ client: owner.client })).rejects.toMatchObject({ status: 401 });
+});
+
+test('a member deletes their account', async ({ page, owner, openAs }) => {
+  const staff = await createMember(owner);
+  await openAs(staff, '/settings');
+
+  await getButton(page, /^Delete my account/).click();
+  await getTextbox(page, 'Confirm with your password').fill(staff.password);
+  await getButton(page, 'Delete account').click();
+
+  await expect(page.getByText('Your account has been deleted')).toBeVisible();
+  await submitSignIn(page, staff);
+  await expect(page.getByRole('alert')).toContainText('Incorrect email or password');
+});
+
+test('an owner with active members is led from deletion to Users', async ({
+  page,
+  owner,
+  openAs,
+}) => {
+  await createMember(owner);
+  await openAs(owner, '/settings');
+
+  await getButton(page, /^Delete my account/).click();
+  await getTextbox(page, 'Confirm with your password').fill(owner.password);
+  await getButton(page, 'Delete account and organization').click();
+  await getButton(page, 'Open Users').click();
+
+  await expect(getButton(page, /Sam Okafor/)).toBeVisible();
 });

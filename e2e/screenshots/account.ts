@@ -1,4 +1,5 @@
-import { createUser } from '../support/accounts';
+import { createMember, createUser } from '../support/accounts';
+import { getButton, getTextbox } from '../support/catalog';
 import { expect, test } from '../support/fixtures';
 import {
   abortRequests,
@@ -92,4 +93,41 @@ test('not found', async ({ page, saveScreenshot }) => {
   await page.goto('/no-such-page');
   await expect(page.getByText('Page not found')).toBeVisible();
   await saveScreenshot('not-found');
+});
+
+test('account settings', async ({ page, owner, openAs, saveScreenshot }) => {
+  await createMember(owner);
+  await openAs(owner, '/settings');
+  await expect(getButton(page, /^Locations.*Downtown/)).toBeVisible();
+  await saveScreenshot('account-settings');
+
+  await getButton(page, /^Edit name/).click();
+  await saveScreenshot('account-name');
+
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Edit organization').click();
+  await saveScreenshot('account-organization');
+
+  await getButton(page, 'Time zone: America/Chicago').click();
+  await page.getByRole('searchbox').fill('america/n');
+  await saveScreenshot('account-time-zone');
+
+  await page.reload();
+  await getButton(page, /^Change password/).click();
+  await getTextbox(page, 'Current password').fill('wrong-password');
+  await getTextbox(page, 'New password').fill('staple-battery');
+  await getButton(page, 'Set new password').click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await saveScreenshot('account-password-refused');
+
+  await page.reload();
+  await getButton(page, /^Sign out everywhere/).click();
+  await saveScreenshot('account-sign-out-everywhere');
+
+  await getButton(page, 'Cancel').click();
+  await getButton(page, /^Delete my account/).click();
+  await getTextbox(page, 'Confirm with your password').fill(owner.password);
+  await getButton(page, 'Delete account and organization').click();
+  await expect(getButton(page, 'Open Users')).toBeVisible();
+  await saveScreenshot('account-delete-refused');
 });

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
 import {
+  acceptInvitation,
+  createInvitation,
   createOrganization,
   listLocations,
   type Member,
-  type SessionToken,
   signIn,
   signUp,
 } from '@/services/api/generated';
@@ -27,7 +28,10 @@ export interface Owner extends Account {
 }
 
 export type MemberGrants = Partial<
-  Pick<Member, 'displayName' | 'role' | 'locationIds' | 'screens' | 'homeScreen'>
+  Pick<
+    Member,
+    'displayName' | 'email' | 'role' | 'locationIds' | 'screens' | 'homeScreen' | 'permissions'
+  >
 >;
 
 const createApiClient = (token?: string) =>
@@ -39,11 +43,14 @@ export const createCredentials = () => ({
 });
 
 /** Signs up a user who has no organization. */
-export async function createUser(): Promise<Account> {
-  const credentials = createCredentials();
+export async function createUser({
+  email = createCredentials().email,
+  displayName = 'Dana Whitfield',
+} = {}): Promise<Account> {
+  const credentials = { ...createCredentials(), email };
   const { data } = await signUp({
     client: createApiClient(),
-    body: { ...credentials, displayName: 'Dana Whitfield' },
+    body: { ...credentials, displayName },
   });
   return { ...credentials, token: data.token, client: createApiClient(data.token) };
 }
@@ -64,15 +71,12 @@ export async function createOwner(): Promise<Owner> {
   return { ...user, locationId: location.id };
 }
 
-/** Adds a member to the owner's organization: by default, staff at the first location. */
-export async function createMember(owner: Owner, grants: MemberGrants = {}): Promise<Account> {
-  const credentials = createCredentials();
-  const { data } = await owner.client.post<{ 201: SessionToken }, unknown, true>({
-    url: '/dev/members',
-    security: [{ scheme: 'bearer', type: 'http' }],
+/** Invites an address: by default a new one, as staff at the first location. */
+export async function inviteMember(owner: Owner, grants: Omit<MemberGrants, 'displayName'> = {}) {
+  const { data: invitation } = await createInvitation({
+    client: owner.client,
     body: {
-      ...credentials,
-      displayName: 'Sam Okafor',
+      email: createCredentials().email,
       role: 'staff',
       locationIds: [owner.locationId],
       screens: ['dashboard', 'alerts', 'inventory', 'catalog', 'activity'],
@@ -80,7 +84,18 @@ export async function createMember(owner: Owner, grants: MemberGrants = {}): Pro
       ...grants,
     },
   });
-  return { ...credentials, token: data.token, client: createApiClient(data.token) };
+  return invitation;
+}
+
+/** Adds a member to the owner's organization by invitation, with the defaults of `inviteMember`. */
+export async function createMember(
+  owner: Owner,
+  { displayName = 'Sam Okafor', ...grants }: MemberGrants = {},
+): Promise<Account & { memberId: string }> {
+  const { email, code } = await inviteMember(owner, grants);
+  const user = await createUser({ email, displayName });
+  const { data: member } = await acceptInvitation({ client: user.client, body: { code } });
+  return { ...user, memberId: member.id };
 }
 
 /** Signs in to the demo organization, which only the screenshot run seeds. */

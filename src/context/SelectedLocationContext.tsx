@@ -24,15 +24,19 @@ export function SelectedLocationProvider({
   store,
   children,
 }: PropsWithChildren<{ store: SessionStore }>) {
-  const { selectedLocationId } = useSyncExternalStore(store.subscribe, store.getSession);
-  const { data: activeLocations } = useLocations({
-    enabled: useSession().state.status === 'member',
-  });
+  const stored = useSyncExternalStore(store.subscribe, store.getSession);
+  const { state } = useSession();
+  const member = state.status === 'member' ? state.membership.member : undefined;
+  const { data: activeLocations } = useLocations({ enabled: member !== undefined });
+  const selectedLocationId =
+    member?.role === 'owner'
+      ? stored.selectedLocationId
+      : member?.locationIds.find((id) => id === stored.selectedLocationId);
 
   const selectedLocation = useMemo(() => {
     const locations = activeLocations?.filter((location) => location.isAssigned) ?? [];
     const location = locations.find(({ id }) => id === selectedLocationId);
-    // The stored id is used until the list shows that it was archived or unassigned.
+    // The stored id is used until the list shows that it was archived.
     const locationId = activeLocations ? location?.id : selectedLocationId;
     return { locationId, location, locations, selectLocation: store.selectLocation };
   }, [activeLocations, selectedLocationId, store]);

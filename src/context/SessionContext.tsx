@@ -33,6 +33,8 @@ interface Session {
   startSession(token: string): Promise<void>;
   refreshSession(): Promise<void>;
   signOut(): void;
+  /** Forgets a session that the server has already revoked. */
+  endSession(): void;
 }
 
 const [SessionContext, useSession] = createRequiredContext<Session>('SessionContext');
@@ -74,6 +76,7 @@ export function SessionProvider({ store, children }: PropsWithChildren<{ store: 
         void revokeSession({ auth: stored.token, throwOnError: false });
         store.endSession();
       },
+      endSession: () => store.endSession(),
     }),
     [stored, me, error, queryClient, store, refetch],
   );

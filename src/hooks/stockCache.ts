@@ -1,5 +1,4 @@
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
-import * as z from 'zod';
 
 import { ApiError } from '@/services/api/ApiError';
 import type { StockLevel, StockLevelPage } from '@/services/api/generated';
@@ -7,9 +6,6 @@ import { zStockLevel } from '@/services/api/generated/zod.gen';
 
 export const STOCK_LIST_KEY = ['stock', 'list'] as const;
 export const getStockLevelKey = (id: string) => ['stock', 'level', id] as const;
-
-// The generated schema accepts only UTC, while the API's date-time format allows any offset.
-const currentLevelSchema = zStockLevel.extend({ updatedAt: z.iso.datetime({ offset: true }) });
 
 type StockList = InfiniteData<StockLevelPage>;
 
@@ -62,5 +58,5 @@ export function storeLevel(queryClient: QueryClient, level: StockLevel): void {
 /** Returns the server's current row when `error` is a version conflict. */
 export function getConflictingLevel(error: unknown): StockLevel | undefined {
   if (!(error instanceof ApiError) || error.status !== 409) return undefined;
-  return currentLevelSchema.safeParse(error.details.current).data;
+  return zStockLevel.safeParse(error.details.current).data;
 }

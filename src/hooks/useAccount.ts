@@ -3,8 +3,11 @@ import { useMutation } from '@tanstack/react-query';
 import { useDeviceServices } from '@/context/DeviceServicesContext';
 import { useSession } from '@/context/SessionContext';
 import {
+  acceptInvitation,
+  type AcceptInvitationInput,
   createOrganization,
   type CreateOrganizationInput,
+  leaveOrganization,
   signIn,
   type SignInInput,
   signUp,
@@ -37,5 +40,23 @@ export function useCreateOrganization() {
     mutationFn: (body: CreateOrganizationInput) =>
       createOrganization({ body: { ...body, timeZone: getRegionalSettings().timeZone } }),
     onSuccess: refreshSession,
+  });
+}
+
+export function useAcceptInvitation() {
+  const { refreshSession } = useSession();
+  return useMutation({
+    mutationFn: (body: AcceptInvitationInput) => acceptInvitation({ body }),
+    onSuccess: refreshSession,
+  });
+}
+
+/** Ends a deactivated membership and signs in without an organization. */
+export function useLeaveOrganization() {
+  const { startSession } = useSession();
+  return useMutation({
+    mutationFn: (body: SignInInput) => leaveOrganization({ body }),
+    onSuccess: ({ data }) => startSession(data.token),
+    meta: { skipsInvalidation: true },
   });
 }

@@ -8,6 +8,8 @@ import { connectQueryManagers } from './device/connectQueryManagers';
 import type { DeviceServices } from './device/DeviceServices';
 import { initializeLocalization } from './localization/initializeLocalization';
 import { createSessionStore, type SessionStore } from './session/createSessionStore';
+import { ME_QUERY_KEY } from './session/meQuery';
+import { watchGrants } from './session/watchGrants';
 
 export interface AppOptions {
   apiBaseUrl: string;
@@ -30,6 +32,7 @@ export function createAppServices({ apiBaseUrl, device, httpAdapter }: AppOption
   const sessionStore = createSessionStore(device.keyValueStore);
   const getToken = () => sessionStore.getSession().token;
   const queryClient = createQueryClient();
+  watchGrants(queryClient);
   sessionStore.subscribe(() => {
     // Cached data belongs to one user.
     if (!getToken()) queryClient.clear();
@@ -45,6 +48,10 @@ export function createAppServices({ apiBaseUrl, device, httpAdapter }: AppOption
       onUnauthorized(token, message) {
         // A late response to an earlier session must not end the current one.
         if (token === getToken()) sessionStore.endSession(message);
+      },
+      onForbidden() {
+        // The app offered something that the server refuses, so its copy of the grants is stale.
+        void queryClient.invalidateQueries({ queryKey: ME_QUERY_KEY }, { cancelRefetch: false });
       },
     }),
   });

@@ -16,6 +16,31 @@ export const accountHandlers: FakeHandlers = {
 
   signOut() {},
 
+  signOutEverywhere() {},
+
+  requestPasswordReset() {},
+
+  resetPassword() {},
+
+  changePassword() {},
+
+  deleteAccount() {},
+
+  leaveOrganization(_request, rows) {
+    rows.me = { user: rows.me.user, member: null, organization: null, allowedActions: [] };
+    return { token: FAKE_TOKEN };
+  },
+
+  updateProfile({ body }, { me }) {
+    if (me.member) Object.assign(me.member, body);
+    return Object.assign(me.user, body);
+  },
+
+  updateOrganization({ body }, { me }) {
+    me.organization = buildOrganization({ ...me.organization, ...body });
+    return me.organization;
+  },
+
   createOrganization({ body: { firstLocation, ...fields } }, rows) {
     const location = buildLocation(firstLocation);
     const organization = buildOrganization(fields);

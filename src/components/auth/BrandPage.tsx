@@ -10,6 +10,7 @@ import {
   type IconName,
   IconTile,
   Logo,
+  Row,
   Text,
 } from '@/components/ui';
 import { radius, shadows, spacing } from '@/constants/theme';
@@ -22,11 +23,11 @@ interface BrandPageProps extends PropsWithChildren {
   /** Replaces the logo. */
   icon?: IconName;
   /** Shown below the card. */
-  footerAction?: Action;
+  footerActions?: Action[];
 }
 
 /** A card on the brand color, for every page that is shown outside the app's navigation. */
-export function BrandPage({ title, subtitle, icon, footerAction, children }: BrandPageProps) {
+export function BrandPage({ title, subtitle, icon, footerActions = [], children }: BrandPageProps) {
   const styles = useStyles();
 
   return (
@@ -49,7 +50,11 @@ export function BrandPage({ title, subtitle, icon, footerAction, children }: Bra
             </Column>
             {children}
           </View>
-          {footerAction && <Button variant="headerTonal" {...footerAction} />}
+          <Row justify="center" wrap>
+            {footerActions.map((action) => (
+              <Button key={action.label} variant="headerTonal" {...action} />
+            ))}
+          </Row>
         </ScrollView>
       </SafeAreaView>
     </KeyboardAvoidingView>

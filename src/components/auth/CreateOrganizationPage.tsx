@@ -1,8 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { router } from 'expo-router';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button, FormSelectField, FormTextField } from '@/components/ui';
+import { Button, Card, FormSelectField, FormTextField, ListRow } from '@/components/ui';
 import { useDeviceServices } from '@/context/DeviceServicesContext';
 import { useSession } from '@/context/SessionContext';
 import { useCreateOrganization } from '@/hooks/useAccount';
@@ -11,11 +13,13 @@ import { zCreateOrganizationInput, zLocationType } from '@/services/api/generate
 import { CURRENCIES, getDefaultCurrency } from '@/utils/currencies';
 
 import { BrandPage } from './BrandPage';
+import { DeleteAccountSheet } from './DeleteAccountSheet';
 import { SubmitErrorBanner } from './SubmitErrorBanner';
 
 export function CreateOrganizationPage() {
   const { t } = useTranslation();
   const { signOut } = useSession();
+  const [isDeletingAccount, setIsDeletingAccount] = useState(false);
   const defaultCurrency = getDefaultCurrency(useDeviceServices().getRegionalSettings().currency);
   const form = useForm({
     resolver: zodResolver(zCreateOrganizationInput),
@@ -43,8 +47,20 @@ export function CreateOrganizationPage() {
     <BrandPage
       title={t('auth.createOrganization.title')}
       subtitle={t('auth.createOrganization.subtitle')}
-      footerAction={{ label: t('auth.signOut'), onPress: signOut }}
+      footerActions={[
+        { label: t('auth.signOut'), onPress: signOut },
+        { label: t('auth.deleteAccount.title'), onPress: () => setIsDeletingAccount(true) },
+      ]}
     >
+      <Card variant="rows">
+        <ListRow
+          hasChevron
+          title={t('auth.join.open')}
+          subtitle={t('auth.join.openHint')}
+          accessibilityLabel={t('auth.join.open')}
+          onPress={() => router.push('/join')}
+        />
+      </Card>
       <FormTextField
         control={form.control}
         name="name"
@@ -82,6 +98,7 @@ export function CreateOrganizationPage() {
         isLoading={isSubmitting}
         onPress={submitForm}
       />
+      {isDeletingAccount && <DeleteAccountSheet onClose={() => setIsDeletingAccount(false)} />}
     </BrandPage>
   );
 }

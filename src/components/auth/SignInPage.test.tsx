@@ -78,3 +78,14 @@ it('disables the button until the server answers', async () => {
 
   await waitFor(() => expect(screen.getByRole('button', { name: 'Sign in' })).toBeDisabled());
 });
+
+it('lets a deactivated member leave the organization', async () => {
+  const { submitForm, api, user, getPathname } = await renderFilledForm();
+  api.failNextRequest('signIn', { status: 401, code: 'member_deactivated', message: 'Turned off' });
+  await submitForm();
+
+  await user.press(await screen.findByRole('button', { name: 'Leave organization' }));
+  await user.press(screen.getByRole('button', { name: 'Leave' }));
+
+  await waitFor(() => expect(getPathname()).toBe('/create-organization'));
+});

@@ -28,7 +28,7 @@ export function ServerUnavailablePage({ error }: { error: ApiError }) {
       icon="cloud-offline-outline"
       title={error.message}
       subtitle={t('errors.launch.hint')}
-      footerAction={{ label: t('auth.signOut'), onPress: signOut }}
+      footerActions={[{ label: t('auth.signOut'), onPress: signOut }]}
     >
       <Button label={t('common.actions.retry')} onPress={refreshSession} />
     </BrandPage>

@@ -5,6 +5,7 @@ import { useSession } from '@/context/SessionContext';
 
 import { LaunchPage, ServerUnavailablePage } from './LaunchPage';
 import { RootFrame } from './RootFrame';
+import { SessionRefresher } from './SessionRefresher';
 
 function RootNavigator() {
   const { state } = useSession();
@@ -20,6 +21,10 @@ function RootNavigator() {
       <Stack.Protected guard={state.status === 'signedOut'}>
         <Stack.Screen name="(auth)/sign-in" />
         <Stack.Screen name="(auth)/create-account" />
+        <Stack.Screen name="(auth)/forgot-password" />
+      </Stack.Protected>
+      <Stack.Protected guard={state.status !== 'member'}>
+        <Stack.Screen name="(auth)/join" />
       </Stack.Protected>
       <Stack.Protected guard={state.status === 'withoutOrganization'}>
         <Stack.Screen name="(auth)/create-organization" />
@@ -32,10 +37,12 @@ function RootNavigator() {
 }
 
 export function RootLayout() {
+  const { state } = useSession();
   return (
     <RootFrame>
       <StatusBar style="light" />
       <RootNavigator />
+      {state.status === 'member' && <SessionRefresher />}
     </RootFrame>
   );
 }

@@ -35,3 +35,26 @@ it('signs out after a confirmation', async () => {
 
   expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
 });
+
+it('saves a time zone found by search', async () => {
+  const { user } = renderApp('/settings');
+  await user.press(await screen.findByRole('button', { name: 'Edit organization' }));
+
+  await user.press(screen.getByRole('button', { name: 'Time zone: America/Chicago' }));
+  await user.paste(screen.getByLabelText('Search'), 'new york');
+  await user.press(await screen.findByRole('radio', { name: 'America/New York' }));
+  await user.press(screen.getByRole('button', { name: 'Save changes' }));
+
+  await screen.findByText('Organization saved');
+  expect(await screen.findByText('America/New York')).toBeOnTheScreen();
+});
+
+it("hides the owner's settings from staff", async () => {
+  const me = buildMe({ role: 'staff' }, ['updateOrganization', 'setAccountingConnection']);
+  renderApp('/settings', { rows: { me } });
+
+  await screen.findByText('America/Chicago');
+  expect(
+    screen.queryByRole('button', { name: /Edit organization|Accounting|Time zone/ }),
+  ).toBeNull();
+});

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollPage, useLayout } from '@/components/ui';
 import { useSession } from '@/context/SessionContext';
 
+import { AccountCard } from './AccountCard';
 import { OrganizationCard } from './OrganizationCard';
 import { ProfileCard } from './ProfileCard';
 import { SignOutButton } from './SignOutButton';
@@ -22,6 +23,7 @@ export function SettingsPage() {
     >
       <ProfileCard />
       <OrganizationCard />
+      <AccountCard />
       <SignOutButton />
     </ScrollPage>
   );

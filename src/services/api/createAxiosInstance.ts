@@ -11,6 +11,8 @@ interface AxiosInstanceOptions {
   generateId(): string;
   /** Called when the server rejects `token`, with its explanation. */
   onUnauthorized(token: string, message: string): void;
+  /** Called when the server refuses a request for lack of a role or grant. */
+  onForbidden(): void;
 }
 
 export function createAxiosInstance(options: AxiosInstanceOptions): AxiosInstance {
@@ -48,6 +50,7 @@ export function createAxiosInstance(options: AxiosInstanceOptions): AxiosInstanc
       if (apiError.status === 401 && typeof authorization === 'string') {
         options.onUnauthorized(authorization.replace('Bearer ', ''), apiError.message);
       }
+      if (apiError.status === 403) options.onForbidden();
       throw apiError;
     },
   );
