@@ -1,5 +1,6 @@
 -- +goose Up
 CREATE EXTENSION IF NOT EXISTS pg_trgm;
+CREATE EXTENSION IF NOT EXISTS btree_gin;
 
 CREATE TABLE users (
   id uuid PRIMARY KEY,
@@ -116,7 +117,7 @@ CREATE TABLE variants (
 );
 CREATE INDEX variants_product_index ON variants (product_id);
 CREATE INDEX variants_sort_index ON variants (org_id, sort_key);
-CREATE INDEX variants_search_index ON variants USING gin (search_text gin_trgm_ops);
+CREATE INDEX variants_search_index ON variants USING gin (org_id, search_text gin_trgm_ops);
 
 CREATE TABLE lots (
   id uuid PRIMARY KEY,

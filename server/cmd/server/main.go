@@ -7,6 +7,7 @@ import (
 	"log/slog"
 	"os"
 	"os/signal"
+	"runtime/debug"
 	"syscall"
 	"time"
 
@@ -16,6 +17,7 @@ import (
 )
 
 func main() {
+	tuneGarbageCollector()
 	logger := slog.New(slog.NewJSONHandler(os.Stderr, nil))
 	if err := runServer(logger); err != nil {
 		logger.Error("server stopped", "error", err)
@@ -35,4 +37,14 @@ func runServer(logger *slog.Logger) error {
 		return err
 	}
 	return errors.Join(app.Run(ctx), app.Close())
+}
+
+// tuneGarbageCollector trades memory for speed unless the operator has set GOGC or GOMEMLIMIT.
+// The live heap is a few megabytes, so Go's default would collect every twenty requests.
+// The soft limit makes collection frequent again during a large import.
+func tuneGarbageCollector() {
+	if os.Getenv("GOGC") == "" && os.Getenv("GOMEMLIMIT") == "" {
+		debug.SetGCPercent(200)
+		debug.SetMemoryLimit(768 << 20)
+	}
 }

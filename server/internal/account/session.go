@@ -25,9 +25,10 @@ var (
 
 // actorQuery runs on every request, so that a revoked session or a changed grant takes effect at once.
 const actorQuery = `
-	SELECT sessions.id AS session_id, sessions.user_id, members.id AS member_id, members.org_id, members.role,
-		members.location_ids, members.screens, members.home_screen, members.permissions,
-		members.active IS FALSE AS is_deactivated, organizations.currency, organizations.time_zone,
+	SELECT sessions.id AS session_id, sessions.user_id, members.id AS member_id, members.org_id,
+		coalesce(members.role, '') AS role, coalesce(members.home_screen, '') AS home_screen,
+		members.location_ids::text, members.screens::text, members.permissions::text, members.active IS FALSE AS is_deactivated,
+		coalesce(organizations.currency, '') AS currency, coalesce(organizations.time_zone, '') AS time_zone,
 		CASE WHEN organizations.accounting_endpoint IS NOT NULL THEN organizations.account_codes END AS account_codes
 	FROM sessions
 	LEFT JOIN members ON members.user_id = sessions.user_id
@@ -50,7 +51,7 @@ func (s *Service) Authenticate(ctx context.Context, token string) (authorization
 
 // LoadActor returns the actor of a session that the caller has already proved to hold.
 func (s *Service) LoadActor(ctx context.Context, sessionID uuid.UUID) (authorization.Actor, error) {
-	row, err := database.FindOne[actorRow](s.db.Query(ctx).Raw(actorQuery, sessionID))
+	row, err := database.ScanOne[actorRow](s.db.Query(ctx).Raw(actorQuery, sessionID))
 	switch {
 	case errors.Is(err, apperror.ErrNotFound):
 		return authorization.Actor{}, ErrUnauthenticated

@@ -37,7 +37,7 @@ func ListAlerts(ctx context.Context, db *database.Database, actor authorization.
 	query := selectDetails(db.Query(ctx), actor.OrgID).
 		Where("alerts.state = ?", cmp.Or(filter.State, model.AlertActive)).
 		Scopes(actor.RestrictToLocations("alerts.location_id", filter.LocationID))
-	return database.FindPage(query, detailKeyset, page)
+	return database.ScanPage(query, detailKeyset, page)
 }
 
 // CountActive returns the number of active alerts at the actor's locations, or at locationID when it is not nil.

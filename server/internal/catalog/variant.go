@@ -54,7 +54,7 @@ func SelectVariantSummaries(query *gorm.DB, actor authorization.Actor) *gorm.DB 
 
 // LookUpVariant returns the variant with this SKU, ignoring case and outer spaces.
 func LookUpVariant(ctx context.Context, db *database.Database, actor authorization.Actor, sku string) (*VariantSummary, error) {
-	variant, err := database.FindOne[VariantSummary](SelectVariantSummaries(db.Query(ctx), actor).
+	variant, err := database.ScanOne[VariantSummary](SelectVariantSummaries(db.Query(ctx), actor).
 		Where("variants.normalized_sku = ?", NormalizeSKU(sku)))
 	if errors.Is(err, apperror.ErrNotFound) {
 		return nil, apperror.ErrNotFound.WithMessage("No match")

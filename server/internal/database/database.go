@@ -7,6 +7,7 @@ import (
 	"fmt"
 	"time"
 
+	"github.com/jackc/pgx/v5/stdlib"
 	"gorm.io/driver/postgres"
 	"gorm.io/gorm"
 	"gorm.io/gorm/logger"
@@ -34,7 +35,8 @@ type Database struct {
 
 // Open connects to PostgreSQL and checks the connection.
 func Open(options Options) (*Database, error) {
-	orm, err := gorm.Open(postgres.Open(options.URL), &gorm.Config{
+	dialector := postgres.New(postgres.Config{DSN: options.URL, OptionOpenDB: []stdlib.OptionOpenDB{stdlib.OptionAfterConnect(registerUUIDCodec)}})
+	orm, err := gorm.Open(dialector, &gorm.Config{
 		SkipDefaultTransaction: true,
 		TranslateError:         true,
 		CreateBatchSize:        createBatchSize,

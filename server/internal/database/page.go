@@ -41,6 +41,15 @@ type Keyset[T, C any] struct {
 
 // FindPage returns the requested page of query in the keyset's order.
 func FindPage[T, C any](query *gorm.DB, keyset Keyset[T, C], request PageRequest) (Page[T], error) {
+	return readPage(query, keyset, request, func(query *gorm.DB, _ int) ([]T, error) { return FindAll[T](query) })
+}
+
+// ScanPage is FindPage by way of ScanAll.
+func ScanPage[T, C any](query *gorm.DB, keyset Keyset[T, C], request PageRequest) (Page[T], error) {
+	return readPage(query, keyset, request, ScanAll[T])
+}
+
+func readPage[T, C any](query *gorm.DB, keyset Keyset[T, C], request PageRequest, readRows func(query *gorm.DB, maxRowCount int) ([]T, error)) (Page[T], error) {
 	if request.Cursor != "" {
 		cursor, err := decodeCursor[C](request.Cursor)
 		if err != nil {
@@ -51,7 +60,7 @@ func FindPage[T, C any](query *gorm.DB, keyset Keyset[T, C], request PageRequest
 	limit := cmp.Or(request.Limit, defaultPageSize)
 	// GORM's Limit binds a parameter, which makes PostgreSQL plan the query again on every call.
 	// The extra row shows whether another page follows.
-	rows, err := FindAll[T](query.Order(fmt.Sprintf("%s LIMIT %d", keyset.OrderBy, limit+1)))
+	rows, err := readRows(query.Order(fmt.Sprintf("%s LIMIT %d", keyset.OrderBy, limit+1)), limit+1)
 	if err != nil || len(rows) <= limit {
 		return Page[T]{Items: rows}, err
 	}

@@ -3,6 +3,7 @@ package httpapi
 import (
 	"fmt"
 	"strings"
+	"sync"
 
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/getkin/kin-openapi/routers"
@@ -16,7 +17,10 @@ const routeKey = "route"
 // operationTable maps a method and a Gin path, such as "GET /stock/:id", to its OpenAPI operation.
 type operationTable map[string]*routers.Route
 
-func loadOperations() (operationTable, error) {
+// loadOperations parses the OpenAPI file once for each process.
+var loadOperations = sync.OnceValues(parseOperations)
+
+func parseOperations() (operationTable, error) {
 	document, err := openapi3.NewLoader().LoadFromData(api.Document)
 	if err != nil {
 		return nil, fmt.Errorf("load OpenAPI document: %w", err)

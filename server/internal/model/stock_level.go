@@ -57,18 +57,23 @@ func (l StockLevelDetail) FormatItemName() string {
 	return FormatItemName(l.ProductName, l.VariantName)
 }
 
-// StockLevelDetailColumns is the select list of a StockLevelDetail.
+// StockLevelDetailColumns is the select list of a StockLevelDetail. Decimals are cheaper to decode from text.
 const StockLevelDetailColumns = `stock_levels.org_id, stock_levels.location_id, stock_levels.variant_id,
-	stock_levels.on_hand, stock_levels.value, stock_levels.reorder_threshold, stock_levels.archived,
+	stock_levels.on_hand, stock_levels.value::text, stock_levels.reorder_threshold, stock_levels.archived,
 	stock_levels.movement_count, stock_levels.version, stock_levels.updated_at, locations.name AS location_name,
 	variants.product_id, products.name AS product_name, products.category_id, products.unit,
-	variants.name AS variant_name, variants.sku, variants.unit_cost, variants.sort_key`
+	variants.name AS variant_name, variants.sku, variants.unit_cost::text, variants.sort_key`
 
 // SelectStockLevelDetails starts a query for the organization's StockLevelDetail rows.
 func SelectStockLevelDetails(query *gorm.DB, orgID uuid.UUID) *gorm.DB {
-	return query.Table("stock_levels").
+	return JoinStockLevelDetails(query.Table("variants"), orgID)
+}
+
+// JoinStockLevelDetails is SelectStockLevelDetails for a query whose table, named variants, is already chosen.
+func JoinStockLevelDetails(variants *gorm.DB, orgID uuid.UUID) *gorm.DB {
+	return variants.
 		Select(StockLevelDetailColumns).
-		Joins(`JOIN variants ON variants.id = stock_levels.variant_id AND variants.org_id = stock_levels.org_id
+		Joins(`JOIN stock_levels ON stock_levels.variant_id = variants.id AND stock_levels.org_id = variants.org_id
 			JOIN products ON products.id = variants.product_id
 			JOIN locations ON locations.id = stock_levels.location_id`).
 		Where("stock_levels.org_id = ?", orgID)

@@ -40,7 +40,8 @@ func BuildSortKey(text string) string {
 func MatchWords(column, search string) func(*gorm.DB) *gorm.DB {
 	return func(query *gorm.DB) *gorm.DB {
 		for word := range strings.FieldsFuncSeq(Fold(search), isWordSeparator) {
-			query = query.Where(column+" LIKE ?", "%"+likeEscaper.Replace(word)+"%")
+			// The subquery hides the pattern from the planner, which then reuses one plan for every search.
+			query = query.Where(column+" LIKE (SELECT ?::text)", "%"+likeEscaper.Replace(word)+"%")
 		}
 		return query
 	}

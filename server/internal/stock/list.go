@@ -50,12 +50,9 @@ func newLevelKeyset(filter Filter) database.Keyset[model.StockLevelDetail, level
 
 // ListLevels returns the stock levels at the actor's locations by product name, variant and location.
 func ListLevels(ctx context.Context, db *database.Database, actor authorization.Actor, filter Filter, page database.PageRequest) (database.Page[model.StockLevelDetail], error) {
-	query := model.SelectStockLevelDetails(db.Query(ctx), actor.OrgID).
+	query := model.JoinStockLevelDetails(selectMatchingVariants(db.Query(ctx), actor, filter.Search), actor.OrgID).
 		Where(isListedCondition).
-		Scopes(
-			actor.RestrictToLocations("stock_levels.location_id", filter.LocationID),
-			searchtext.MatchWords("variants.search_text", filter.Search),
-		)
+		Scopes(actor.RestrictToLocations("stock_levels.location_id", filter.LocationID))
 	if filter.CategoryID != nil {
 		query = query.Where("products.category_id = ?", *filter.CategoryID)
 	}
@@ -65,7 +62,16 @@ func ListLevels(ctx context.Context, db *database.Database, actor authorization.
 	if filter.OutOfStock {
 		query = query.Where("stock_levels.on_hand = 0")
 	}
-	return database.FindPage(query, newLevelKeyset(filter), page)
+	return database.ScanPage(query, newLevelKeyset(filter), page)
+}
+
+// selectMatchingVariants sorts the matches before they are joined, so that only one page of them is.
+func selectMatchingVariants(query *gorm.DB, actor authorization.Actor, search string) *gorm.DB {
+	if search == "" {
+		return query.Table("variants")
+	}
+	matches := query.Table("variants").Where("org_id = ?", actor.OrgID).Scopes(searchtext.MatchWords("search_text", search)).Order("sort_key")
+	return query.Table("(?) AS variants", matches)
 }
 
 // GetLevel returns a stock level at one of the actor's locations.
