@@ -33,10 +33,11 @@ linters:
           files: ['!$test', '!**/internal/testfixture/**']
           deny:
             - { pkg: parwell.app/server/internal/testfixture, desc: only tests import the fixture }
-        fake-mail-server:
+        fake-services:
           files: ['!$test', '!**/internal/testfixture/**', '!**/dev/server/**']
           deny:
             - { pkg: parwell.app/server/internal/mail/mailtest, desc: only tests and dev/ import it }
+            - { pkg: parwell.app/server/internal/accounting/accountingtest, desc: only tests and dev/ import it }
         transport-types:
           files: ['!**/internal/httpapi/**']
           deny:

@@ -31,12 +31,16 @@ func addFakeRoutes(api http.Handler, fakes *fakeServices) http.Handler {
 	mux.Handle("/", api)
 	mux.HandleFunc("GET /dev", func(writer http.ResponseWriter, request *http.Request) {
 		writer.Header().Set("Content-Type", "text/html; charset=utf-8")
-		_ = pageTemplate.Execute(writer, map[string]any{"Mails": listReceivedMail(fakes.smtp, request.FormValue("to"))})
+		_ = pageTemplate.Execute(writer, map[string]any{
+			"Mails":               listReceivedMail(fakes.smtp, request.FormValue("to")),
+			"AccountingEndpoints": listAccountingEndpoints(&fakes.accounting, request),
+		})
 	})
 	mux.HandleFunc("GET /dev/mail", func(writer http.ResponseWriter, request *http.Request) {
 		writer.Header().Set("Content-Type", "application/json")
 		_ = json.NewEncoder(writer).Encode(map[string]any{"items": listReceivedMail(fakes.smtp, request.FormValue("to"))})
 	})
+	addAccountingRoutes(mux, &fakes.accounting)
 	return mux
 }
 

@@ -8,12 +8,15 @@ import (
 
 	"github.com/alicebob/miniredis/v2"
 
+	"parwell.app/server/internal/accounting/accountingtest"
 	"parwell.app/server/internal/mail/mailtest"
 )
 
-// fakeServices holds the external services of one development server, each on a free loopback port.
+// fakeServices holds the external services of one development server.
 type fakeServices struct {
 	smtp *mailtest.Server
+	// accounting is served on the API's own port, so that a stored endpoint outlasts a restart.
+	accounting accountingtest.Receiver
 	// redis is nil when REDIS_URL is set.
 	redis *miniredis.Miniredis
 }

@@ -19,6 +19,11 @@
       summary {
         cursor: pointer;
       }
+      pre {
+        font-size: 13px;
+        white-space: pre-wrap;
+        overflow-wrap: anywhere;
+      }
       iframe {
         width: 100%;
         height: 540px;
@@ -29,6 +34,26 @@
   </head>
   <body>
     <h1>Development services</h1>
+    <h2>Accounting</h2>
+    <p>Sign in as the owner and enter an address below in Settings, under Accounting.</p>
+    {{range .AccountingEndpoints}}
+    <form method="post" action="{{.Path}}/status">
+      <p>
+        <code>{{.URL}}</code> responds with <strong>{{.StatusCode}}</strong>
+        {{if eq .StatusCode 200}}
+        <button name="statusCode" value="500">Respond with 500</button>
+        {{else}}
+        <button name="statusCode" value="200">Respond with 200</button>
+        {{end}}
+      </p>
+    </form>
+    <details>
+      <summary>Requests received: {{len .Requests}}</summary>
+      {{range .Requests}}
+      <pre><strong>{{.StatusCode}}</strong> {{.Body}}</pre>
+      {{end}}
+    </details>
+    {{end}}
     <h2>Mail</h2>
     <p>Newest first. Nothing leaves this computer. <a href="">Refresh</a></p>
     {{range .Mails}}

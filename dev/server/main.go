@@ -29,7 +29,7 @@ var defaultSettings = map[string]string{
 	"ALLOWED_ORIGINS":       "*",
 	"MAIL_FROM":             "Parwell <no-reply@parwell.test>",
 	"QUEUE_POLL_INTERVAL":   "200ms",
-	"OUTBOX_SCAN_INTERVAL":  "5s",
+	"OUTBOX_SCAN_INTERVAL":  "2s",
 	// The first five attempts of a delivery take about 5 seconds.
 	"RETRY_DELAY":     "250ms",
 	"MAX_RETRY_DELAY": "5s",
@@ -60,7 +60,9 @@ func runServer() error {
 		return err
 	}
 	logger := slog.New(slog.NewTextHandler(os.Stderr, nil))
-	app, err := application.New(ctx, config, application.Dependencies{Logger: logger, Now: time.Now, AllowPlainLoopbackSMTP: true})
+	app, err := application.New(ctx, config, application.Dependencies{
+		Logger: logger, Now: time.Now, AllowPlainLoopbackSMTP: true, AllowPlainLoopbackAccounting: true,
+	})
 	if err != nil {
 		return err
 	}
@@ -69,6 +71,6 @@ func runServer() error {
 			return errors.Join(err, app.Close())
 		}
 	}
-	app.Handler = addFakeRoutes(addMemberRoute(app), fakes)
+	app.Handler = addFakeRoutes(app.Handler, fakes)
 	return errors.Join(app.Run(ctx), app.Close())
 }

@@ -9,6 +9,7 @@ import (
 	"time"
 
 	"parwell.app/server/internal/account"
+	"parwell.app/server/internal/accounting"
 	"parwell.app/server/internal/database"
 	"parwell.app/server/internal/encryption"
 	"parwell.app/server/internal/httpapi"
@@ -24,12 +25,15 @@ type Dependencies struct {
 	Now    func() time.Time
 	// AllowPlainLoopbackSMTP permits mail without TLS to a loopback address. No setting turns it on.
 	AllowPlainLoopbackSMTP bool
+	// AllowPlainLoopbackAccounting does the same for an accounting endpoint.
+	AllowPlainLoopbackAccounting bool
 }
 
 // Application is a wired server on a migrated database.
 type Application struct {
 	Database    *database.Database
 	Accounts    *account.Service
+	Accounting  *accounting.Service
 	Invitations team.Invitations
 	Mail        *mail.Outbox
 	Handler     http.Handler
@@ -77,11 +81,21 @@ func (a *Application) wireServices(dependencies Dependencies) error {
 	if err != nil {
 		return err
 	}
+	client, err := accounting.NewClient(accounting.ClientOptions{
+		Policy: accounting.AddressPolicy{
+			AllowedNetworks: a.config.AccountingAllowedNetworks, AllowPlainLoopback: dependencies.AllowPlainLoopbackAccounting,
+		},
+		Timeout: a.config.AccountingTimeout, CertificateAuthorities: a.config.AccountingCertificateAuthorities,
+	})
+	if err != nil {
+		return err
+	}
+	a.Accounting = &accounting.Service{Database: a.Database, Keyring: keyring, Client: client, GetRetryDelay: a.getBackoff().GetDelay}
 	if a.Worker, err = a.newWorker(); err != nil {
 		return err
 	}
 	a.Handler, err = httpapi.NewRouter(httpapi.Options{
-		Database: a.Database, Accounts: a.Accounts, Invitations: a.Invitations, Mail: a.Mail, Keyring: keyring, Logger: a.logger,
+		Database: a.Database, Accounts: a.Accounts, Accounting: a.Accounting, Invitations: a.Invitations, Mail: a.Mail, Keyring: keyring, Logger: a.logger,
 		TrustedProxies: a.config.TrustedProxies, AllowedOrigins: a.config.AllowedOrigins,
 	})
 	return err

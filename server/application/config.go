@@ -3,12 +3,16 @@ package application
 import (
 	"errors"
 	"fmt"
+	"net/netip"
 	"time"
 
 	"github.com/caarlos0/env/v11"
 )
 
-const minSecretLength = 32
+const (
+	minSecretLength      = 32
+	maxAccountingTimeout = time.Minute
+)
 
 // Config holds the server's settings. The secrets have no default.
 type Config struct {
@@ -37,6 +41,12 @@ type Config struct {
 	SMTPUsername string `env:"SMTP_USERNAME"`
 	SMTPPassword string `env:"SMTP_PASSWORD"`
 	MailFrom     string `env:"MAIL_FROM,notEmpty"`
+
+	AccountingTimeout time.Duration `env:"ACCOUNTING_TIMEOUT" envDefault:"10s"`
+	// AccountingAllowedNetworks lists the non-public networks in which any organization's endpoint may be.
+	AccountingAllowedNetworks []netip.Prefix `env:"ACCOUNTING_ALLOWED_NETWORKS"`
+	// AccountingCertificateAuthorities holds the PEM content of the named file.
+	AccountingCertificateAuthorities string `env:"ACCOUNTING_CA_FILE,file"`
 }
 
 // ParseConfig reads the settings from environment, which maps variable names to values.
@@ -50,6 +60,9 @@ func ParseConfig(environment map[string]string) (Config, error) {
 	}
 	if min(config.QueuePollInterval, config.OutboxScanInterval, config.RetryDelay, config.MaxRetryDelay) <= 0 {
 		return Config{}, errors.New("QUEUE_POLL_INTERVAL, OUTBOX_SCAN_INTERVAL, RETRY_DELAY and MAX_RETRY_DELAY must be positive")
+	}
+	if config.AccountingTimeout <= 0 || config.AccountingTimeout > maxAccountingTimeout {
+		return Config{}, fmt.Errorf("ACCOUNTING_TIMEOUT must be positive and at most %s", maxAccountingTimeout)
 	}
 	return config, nil
 }

@@ -29,8 +29,9 @@ func (h *handlers) GetBadges(ctx context.Context, request generated.GetBadgesReq
 		return nil, err
 	}
 	return generated.GetBadges200JSONResponse{
-		ActiveAlertCount:  badges.ActiveAlertCount,
-		OrderTaskCount:    badges.OrderTaskCount,
-		TransferTaskCount: badges.TransferTaskCount,
+		ActiveAlertCount:        badges.ActiveAlertCount,
+		OrderTaskCount:          badges.OrderTaskCount,
+		TransferTaskCount:       badges.TransferTaskCount,
+		FailedJournalEntryCount: badges.FailedJournalEntryCount,
 	}, nil
 }

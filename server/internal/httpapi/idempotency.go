@@ -28,6 +28,10 @@ func applyIdempotencyKey(store idempotency.Store) gin.HandlerFunc {
 		if key == "" || c.Request.Method == http.MethodGet || !isAuthenticated {
 			return
 		}
+		// This operation stores nothing, and a transaction would hold a connection while it waits for the endpoint.
+		if getRoute(c).Operation.OperationID == "testAccountingConnection" {
+			return
+		}
 		if len(key) > maxIdempotencyKeyLength {
 			abortWithError(c, errIdempotencyKeyTooLong)
 			return

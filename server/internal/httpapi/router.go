@@ -11,6 +11,7 @@ import (
 	"github.com/gin-gonic/gin"
 
 	"parwell.app/server/internal/account"
+	"parwell.app/server/internal/accounting"
 	"parwell.app/server/internal/apperror"
 	"parwell.app/server/internal/database"
 	"parwell.app/server/internal/encryption"
@@ -24,6 +25,7 @@ import (
 type Options struct {
 	Database    *database.Database
 	Accounts    *account.Service
+	Accounting  *accounting.Service
 	Invitations team.Invitations
 	Mail        *mail.Outbox
 	Keyring     *encryption.Keyring
@@ -39,6 +41,7 @@ type handlers struct {
 	generated.StrictServerInterface
 	db          *database.Database
 	accounts    *account.Service
+	accounting  *accounting.Service
 	invitations team.Invitations
 	keyring     *encryption.Keyring
 	mail        *mail.Outbox
@@ -71,7 +74,7 @@ func NewRouter(options Options) (http.Handler, error) {
 		limitGuesses(options.Database),
 		applyIdempotencyKey(idempotency.Store{Database: options.Database, Keyring: options.Keyring}),
 	)
-	registerHandlers(routes, &handlers{db: options.Database, accounts: options.Accounts, invitations: options.Invitations, keyring: options.Keyring, mail: options.Mail})
+	registerHandlers(routes, &handlers{db: options.Database, accounts: options.Accounts, accounting: options.Accounting, invitations: options.Invitations, keyring: options.Keyring, mail: options.Mail})
 	return engine, nil
 }
 

@@ -10,6 +10,10 @@ import (
 	"parwell.app/server/internal/model"
 )
 
+// DeliveryKind identifies the journal among the worker's outboxes. The id of a delivery is that of
+// an organization, so that its entries share one task however many there are.
+const DeliveryKind = "journal"
+
 // Account is the role of an account, which each organization maps to its own code.
 type Account int
 
@@ -43,6 +47,7 @@ func PostEntry(tx *database.Transaction, actor authorization.Actor, entry Entry)
 	if actor.AccountCodes == nil || len(entry.Postings) == 0 {
 		return nil
 	}
+	tx.ScheduleDelivery(DeliveryKind, actor.OrgID)
 	return database.InsertAll(tx.DB, []model.JournalEntry{{
 		ID:          model.NewID(),
 		OrgID:       actor.OrgID,

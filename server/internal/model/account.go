@@ -41,7 +41,9 @@ type Organization struct {
 	TimeZone           string
 	AccountingEndpoint *string
 	AccountCodes       *AccountCodes `gorm:"serializer:json"`
-	CreatedAt          time.Time
+	// EncryptedSigningSecret is set exactly when AccountingEndpoint is.
+	EncryptedSigningSecret []byte
+	CreatedAt              time.Time
 	// ClosedAt is set when the owner deletes their account, which leaves the organization without users.
 	ClosedAt *time.Time
 }

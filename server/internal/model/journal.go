@@ -4,6 +4,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/shopspring/decimal"
 )
 
 // JournalSourceType is the kind of event that a journal entry records.
@@ -20,8 +21,12 @@ const (
 // JournalSyncStatus is the state of an entry's delivery to the accounting system.
 type JournalSyncStatus string
 
-// JournalPending is the status of an entry that awaits delivery.
-const JournalPending JournalSyncStatus = "pending"
+// The statuses. A failed entry has used all its attempts, and is sent again only after a retry.
+const (
+	JournalPending JournalSyncStatus = "pending"
+	JournalSynced  JournalSyncStatus = "synced"
+	JournalFailed  JournalSyncStatus = "failed"
+)
 
 // JournalLine is a debit or a credit, as decimal strings, to one account code.
 type JournalLine struct {
@@ -43,4 +48,13 @@ type JournalEntry struct {
 	Attempts    int
 	LastError   *string
 	CreatedAt   time.Time
+}
+
+// SumDebits returns the entry's total, which equals the sum of its credits.
+func (e JournalEntry) SumDebits() decimal.Decimal {
+	var total decimal.Decimal
+	for _, line := range e.Lines {
+		total = total.Add(decimal.RequireFromString(line.Debit))
+	}
+	return total
 }

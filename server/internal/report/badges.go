@@ -8,6 +8,7 @@ import (
 	"parwell.app/server/internal/alert"
 	"parwell.app/server/internal/authorization"
 	"parwell.app/server/internal/database"
+	"parwell.app/server/internal/journal"
 	"parwell.app/server/internal/model"
 	"parwell.app/server/internal/purchasing"
 	"parwell.app/server/internal/transfer"
@@ -15,9 +16,10 @@ import (
 
 // Badges holds the counts beside the navigation entries. The count of a screen that is not granted is 0.
 type Badges struct {
-	ActiveAlertCount  int
-	OrderTaskCount    int
-	TransferTaskCount int
+	ActiveAlertCount        int
+	OrderTaskCount          int
+	TransferTaskCount       int
+	FailedJournalEntryCount int
 }
 
 // GetBadges covers the actor's locations, or only locationID when it is not nil.
@@ -33,6 +35,11 @@ func GetBadges(ctx context.Context, db *database.Database, actor authorization.A
 	badges := &Badges{OrderTaskCount: orders.TaskCount, TransferTaskCount: transfers.TaskCount}
 	if actor.HasScreen(model.ScreenAlerts) {
 		if badges.ActiveAlertCount, err = alert.CountActive(ctx, db, actor, locationID); err != nil {
+			return nil, err
+		}
+	}
+	if actor.HasScreen(model.ScreenJournal) {
+		if badges.FailedJournalEntryCount, err = journal.CountEntries(ctx, db, actor, journal.Filter{LocationID: locationID, SyncStatus: model.JournalFailed}); err != nil {
 			return nil, err
 		}
 	}

@@ -50,7 +50,9 @@ func NewWithSettings(t testing.TB, settings map[string]string) *Fixture {
 	require.NoError(t, err)
 	clock := &Clock{now: time.Date(2027, time.March, 10, 12, 0, 0, 0, time.UTC)}
 	logger := slog.New(slog.NewTextHandler(t.Output(), nil))
-	app, err := application.New(t.Context(), config, application.Dependencies{Logger: logger, Now: clock.Now, AllowPlainLoopbackSMTP: true})
+	app, err := application.New(t.Context(), config, application.Dependencies{
+		Logger: logger, Now: clock.Now, AllowPlainLoopbackSMTP: true, AllowPlainLoopbackAccounting: true,
+	})
 	require.NoError(t, err)
 	t.Cleanup(func() { require.NoError(t, app.Close()) })
 

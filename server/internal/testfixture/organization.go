@@ -17,9 +17,6 @@ import (
 // Password is the password of every user that a fixture creates.
 const Password = "correct horse battery"
 
-// AccountCodes is what ConnectAccounting stores.
-var AccountCodes = model.AccountCodes{Inventory: "1400", COGS: "5000", Shrinkage: "5100", Payable: "2000"}
-
 // User is a signed-in user. Pass Actor to a use case, or the User to Fixture.Send.
 type User struct {
 	authorization.Actor
@@ -106,14 +103,4 @@ func (o *Organization) CreateMember(displayName string, grants model.Grants) *Us
 	require.NoError(f.T, err)
 	f.ReloadActor(user)
 	return user
-}
-
-// ConnectAccounting stores an accounting connection, so that stock events post journal entries.
-// Members created earlier need ReloadActor.
-func (o *Organization) ConnectAccounting() {
-	f := o.fixture
-	f.T.Helper()
-	connection := model.Organization{AccountingEndpoint: new("https://accounting.example.test"), AccountCodes: &AccountCodes}
-	require.NoError(f.T, f.DB.Query(f.Ctx).Model(&model.Organization{ID: o.Owner.OrgID}).Updates(connection).Error)
-	f.ReloadActor(o.Owner)
 }

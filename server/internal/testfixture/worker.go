@@ -6,6 +6,7 @@ import (
 	"crypto/rand"
 	"os"
 	"strconv"
+	"strings"
 	"testing"
 
 	"github.com/alicebob/miniredis/v2"
@@ -48,8 +49,16 @@ func selectRedis(t testing.TB, queueName string) (redisURL string) {
 		return "redis://" + miniredis.RunT(t).Addr()
 	}
 	require.NoError(t, err)
-	// The queue does not exist if the test enqueued nothing.
-	t.Cleanup(func() { _ = inspector.DeleteQueue(queueName, true) })
+	t.Cleanup(func() {
+		queues, err := inspector.Queues()
+		assert.NoError(t, err)
+		for _, queue := range queues {
+			if strings.HasPrefix(queue, queueName) {
+				// A queue with a task that shutdown interrupted cannot be deleted.
+				_ = inspector.DeleteQueue(queue, true)
+			}
+		}
+	})
 	return redisURL
 }
 

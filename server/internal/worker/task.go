@@ -9,20 +9,40 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/hibiken/asynq"
+	"github.com/samber/lo"
 
 	"parwell.app/server/internal/database"
 )
 
 const deliveryTimeout = 2 * time.Minute
 
+// rescheduleError makes asynq run a task again after delay, without counting a failure.
+type rescheduleError struct {
+	delay time.Duration
+}
+
+func (e rescheduleError) Error() string {
+	return fmt.Sprintf("task rescheduled with delay %s", e.delay)
+}
+
+func isFailure(err error) bool {
+	_, isRescheduled := errors.AsType[rescheduleError](err)
+	return !isRescheduled
+}
+
 // enqueueCommitted creates a task for each row as its transaction commits.
 func (w *Worker) enqueueCommitted(ctx context.Context, client *asynq.Client) {
+	committed := w.options.Database.CommittedDeliveries()
 	for {
 		select {
 		case <-ctx.Done():
 			return
-		case delivery := <-w.options.Database.CommittedDeliveries():
-			w.logFailure(ctx, "enqueue failed", w.enqueueDelivery(ctx, client, delivery))
+		case first := <-committed:
+			// A burst repeats one id many times, and needs only one round trip to Redis for it.
+			buffered, _, _, _ := lo.Buffer(committed, len(committed))
+			for _, delivery := range lo.Uniq(append([]database.Delivery{first}, buffered...)) {
+				w.logFailure(ctx, "enqueue failed", w.enqueueDelivery(ctx, client, delivery))
+			}
 		}
 	}
 }
@@ -52,7 +72,7 @@ func (w *Worker) enqueueDelivery(ctx context.Context, client *asynq.Client, deli
 	taskID := delivery.Kind + ":" + delivery.ID.String()
 	// Retries are unlimited because asynq archives an exhausted task under its id, which would block the row.
 	_, err := client.EnqueueContext(ctx, asynq.NewTask(delivery.Kind, delivery.ID[:]),
-		asynq.TaskID(taskID), asynq.Queue(w.options.QueueName), asynq.MaxRetry(math.MaxInt32), asynq.Timeout(deliveryTimeout))
+		asynq.TaskID(taskID), asynq.Queue(w.getQueueName(delivery.Kind)), asynq.MaxRetry(math.MaxInt32), asynq.Timeout(deliveryTimeout))
 	if err != nil && !errors.Is(err, asynq.ErrTaskIDConflict) {
 		return fmt.Errorf("enqueue task %s: %w", taskID, err)
 	}
@@ -68,11 +88,24 @@ func (w *Worker) processTask(ctx context.Context, task *asynq.Task) error {
 	if err != nil {
 		return fmt.Errorf("parse payload %x: %w", task.Payload(), asynq.RevokeTask)
 	}
-	err = outbox.Deliver(ctx, id)
+	nextDelay, err := runDelivery(ctx, outbox, id)
 	w.logFailure(ctx, "delivery failed", err)
+	if nextDelay != nil {
+		return rescheduleError{*nextDelay}
+	}
 	return err
 }
 
-func (w *Worker) getRetryDelay(retryCount int, _ error, task *asynq.Task) time.Duration {
+func runDelivery(ctx context.Context, outbox Outbox, id uuid.UUID) (nextDelay *time.Duration, err error) {
+	if err := outbox.Deliver(ctx, id); err != nil || outbox.GetNextDelay == nil {
+		return nil, err
+	}
+	return outbox.GetNextDelay(ctx, id)
+}
+
+func (w *Worker) getRetryDelay(retryCount int, err error, task *asynq.Task) time.Duration {
+	if reschedule, ok := errors.AsType[rescheduleError](err); ok {
+		return reschedule.delay
+	}
 	return w.options.Outboxes[task.Type()].Backoff.GetDelay(retryCount)
 }

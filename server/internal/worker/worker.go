@@ -16,11 +16,7 @@ import (
 	"parwell.app/server/internal/database"
 )
 
-const (
-	// concurrency stays well below the connection pool's size, since a delivery may hold a connection.
-	concurrency     = 4
-	cleanupInterval = time.Hour
-)
+const cleanupInterval = time.Hour
 
 var errInvalidRedisURL = errors.New("REDIS_URL must have the form redis://[:password@]host:port[/database], or rediss:// for TLS")
 
@@ -28,10 +24,14 @@ var errInvalidRedisURL = errors.New("REDIS_URL must have the form redis://[:pass
 type Outbox struct {
 	// ListPendingIDs returns every row that still needs delivery.
 	ListPendingIDs func(ctx context.Context) ([]uuid.UUID, error)
-	// Deliver makes one attempt, and an error schedules another. An outbox that limits attempts counts them
-	// in its row and returns nil after the last. It may be called for a row that is no longer pending.
+	// Deliver makes one attempt, and an error schedules another. It may be called for a row that is no longer pending.
 	Deliver func(ctx context.Context, id uuid.UUID) error
-	Backoff Backoff
+	// GetNextDelay, if set, is called after Deliver succeeds, and schedules another call unless it returns nil.
+	// It serves an outbox that keeps its own schedule.
+	GetNextDelay func(ctx context.Context, id uuid.UUID) (*time.Duration, error)
+	Backoff      Backoff
+	// Concurrency is the number of Deliver calls that one server runs at once.
+	Concurrency int
 }
 
 // Cleanup deletes expired rows.
@@ -42,7 +42,8 @@ type Options struct {
 	Database *database.Database
 	Logger   *slog.Logger
 	RedisURL string
-	// QueueName must be the same for the servers of one database, and differ from that of any other.
+	// QueueName prefixes the queue of each outbox.
+	// It must be the same for the servers of one database, and differ from that of any other.
 	QueueName string
 	// PollInterval is how often Redis is checked for tasks that are due.
 	PollInterval time.Duration
@@ -71,17 +72,13 @@ func New(options Options) (*Worker, error) {
 
 // Run works until ctx is canceled, then waits for the deliveries in progress. It outlasts an outage of Redis.
 func (w *Worker) Run(ctx context.Context) error {
-	server := asynq.NewServer(w.redis, asynq.Config{
-		Concurrency:              concurrency,
-		Queues:                   map[string]int{w.options.QueueName: 1},
-		TaskCheckInterval:        w.options.PollInterval,
-		DelayedTaskCheckInterval: w.options.PollInterval,
-		RetryDelayFunc:           w.getRetryDelay,
-		Logger:                   asynqLogger{w.options.Logger},
-		LogLevel:                 asynq.WarnLevel,
-	})
-	if err := server.Start(asynq.HandlerFunc(w.processTask)); err != nil {
-		return fmt.Errorf("start asynq server on queue %q: %w", w.options.QueueName, err)
+	// Each outbox has its own queue and workers, so that a slow service delays no other.
+	for kind, outbox := range w.options.Outboxes {
+		server := w.newServer(kind, outbox)
+		if err := server.Start(asynq.HandlerFunc(w.processTask)); err != nil {
+			return fmt.Errorf("start asynq server on queue %q: %w", w.getQueueName(kind), err)
+		}
+		defer server.Shutdown()
 	}
 	client := asynq.NewClient(w.redis)
 
@@ -90,8 +87,24 @@ func (w *Worker) Run(ctx context.Context) error {
 	loops.Go(func() { runPeriodically(ctx, w.options.ScanInterval, func() { w.enqueuePending(ctx, client) }) })
 	loops.Go(func() { runPeriodically(ctx, cleanupInterval, func() { w.runCleanups(ctx) }) })
 	loops.Wait()
-	server.Shutdown()
 	return client.Close()
+}
+
+func (w *Worker) newServer(kind string, outbox Outbox) *asynq.Server {
+	return asynq.NewServer(w.redis, asynq.Config{
+		Concurrency:              outbox.Concurrency,
+		Queues:                   map[string]int{w.getQueueName(kind): 1},
+		TaskCheckInterval:        w.options.PollInterval,
+		DelayedTaskCheckInterval: w.options.PollInterval,
+		RetryDelayFunc:           w.getRetryDelay,
+		IsFailure:                isFailure,
+		Logger:                   asynqLogger{w.options.Logger},
+		LogLevel:                 asynq.WarnLevel,
+	})
+}
+
+func (w *Worker) getQueueName(kind string) string {
+	return w.options.QueueName + ":" + kind
 }
 
 func (w *Worker) runCleanups(ctx context.Context) {
