@@ -1,3 +1,5 @@
+import { createVendor, listPurchaseOrders } from '@/services/api/generated';
+
 import { expect, test } from './support/fixtures';
 import { swipeLeft } from './support/gestures';
 import { createStockLevel, getButton, getOnHandTile, recordUse } from './support/stock';
@@ -37,4 +39,18 @@ test('an alert opens its stock detail', async ({ page, owner, openAs }) => {
   await getButton(page, 'View stock of Nitrile gloves at Downtown').click();
 
   await expect(getOnHandTile(page, 9)).toBeVisible();
+});
+
+test('Create PO opens a draft that restocks the item', async ({ page, owner, openAs }) => {
+  const { client } = owner;
+  await createStockLevel(owner, { onHand: 9, reorderThreshold: 10 });
+  await createVendor({ client, body: { name: 'Northline Dental Supply' } });
+  await openAs(owner, '/alerts');
+
+  await getButton(page, 'Create PO for Nitrile gloves at Downtown').click();
+  await page.getByRole('radio', { name: 'Northline Dental Supply' }).click();
+
+  await expect(page.getByRole('heading', { name: 'PO-000001' })).toBeVisible();
+  const { items } = (await listPurchaseOrders({ client })).data;
+  expect(items).toMatchObject([{ status: 'draft', locationName: 'Downtown', total: '159.50' }]);
 });

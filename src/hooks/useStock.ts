@@ -1,6 +1,7 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import {
+  getIncomingStock,
   getStockLevel,
   getStockSummary,
   listOtherLocationQuantities,
@@ -60,5 +61,12 @@ export function useStockMovements(id: string) {
     queryKey: ['stock', 'movements', id],
     fetchPage: ({ cursor, signal }) =>
       listStockMovements({ path: { id }, query: { cursor, limit: MOVEMENT_PAGE_SIZE }, signal }),
+  });
+}
+
+export function useIncomingStock(id: string) {
+  return useQuery({
+    queryKey: ['stock', 'incoming', id],
+    queryFn: async ({ signal }) => (await getIncomingStock({ path: { id }, signal })).data,
   });
 }

@@ -56,6 +56,8 @@ export const stockHandlers: FakeHandlers = {
 
   getStockLevel: ({ path }, rows) => getRow(rows.stockLevels, path.id),
 
+  getIncomingStock: () => ({ onOrder: 0, inTransit: 0 }),
+
   listOtherLocationQuantities({ path }, rows) {
     const { variantId } = getRow(rows.stockLevels, path.id);
     const items = rows.stockLevels

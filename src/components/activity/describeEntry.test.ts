@@ -24,6 +24,11 @@ describe('a stock entry', () => {
     ['expired', 12, 0, 'Wrote off 12 × Nitrile gloves, M'],
     ['count_correction', 12, 15, 'Counted 15 × Nitrile gloves, M'],
     ['opening_balance', 0, 120000, 'Started with 120,000 × Nitrile gloves, M'],
+    ['receipt', 12, 19, 'Received 7 × Nitrile gloves, M'],
+    ['reconciliation', 19, 18, 'Corrected a delivery of Nitrile gloves, M'],
+    ['transfer_out', 12, 7, 'Sent 5 × Nitrile gloves, M'],
+    ['transfer_in', 4, 9, 'Transferred in 5 × Nitrile gloves, M'],
+    ['transfer_loss', 9, 8, 'Recorded 1 × Nitrile gloves, M as lost'],
     ['other', 12, 13, 'Added 1 × Nitrile gloves, M'],
     ['other', 12, 11, 'Removed 1 × Nitrile gloves, M'],
   ])('describes %s from %i to %i', (reason, before, after, expectedSentence) => {

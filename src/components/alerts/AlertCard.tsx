@@ -1,10 +1,9 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
-import { CategoryTile } from '@/components/catalog/CategoryTile';
-import { formatLevelName, joinDetails } from '@/components/inventory/stockLevelText';
-import { StockBadge, StockMeter } from '@/components/inventory/StockStatus';
+import { formatLevelName } from '@/components/inventory/stockLevelText';
+import { StockMeter } from '@/components/inventory/StockStatus';
+import { AddToDraftButton } from '@/components/orders/AddToDraftButton';
 import {
   Button,
   Card,
@@ -20,24 +19,23 @@ import { radius, spacing } from '@/constants/theme';
 import { useDeviceServices } from '@/context/DeviceServicesContext';
 import { useDismissAlert } from '@/hooks/useAlerts';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useIsGranted } from '@/hooks/useIsGranted';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { getErrorMessage } from '@/services/api/ApiError';
 import type { Alert } from '@/services/api/generated';
 
-const MIN_WIDTH_WITH_TILE = 360;
+import { AlertHeading } from './AlertHeading';
+
 const MIN_WIDTH_FOR_ONE_LINE = 1100;
 
 export function AlertCard({ alert }: { alert: Alert }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { formatQuantity, formatTimestamp } = useFormatters();
+  const { formatQuantity } = useFormatters();
   const { haptics } = useDeviceServices();
   const { hasLargeText } = useLayout();
   const { width } = useWindowDimensions();
   const isOneLine = width >= MIN_WIDTH_FOR_ONE_LINE && !hasLargeText;
   const isOnline = useIsOnline();
-  const isInventoryGranted = useIsGranted('inventory');
   const dismissal = useDismissAlert();
 
   const level = alert.stockLevel;
@@ -67,16 +65,9 @@ export function AlertCard({ alert }: { alert: Alert }) {
         }}
       >
         <View style={[styles.body, isOneLine && styles.oneLineBody]}>
-          <Row gap="md" flex={isOneLine ? 1 : undefined}>
-            {width >= MIN_WIDTH_WITH_TILE && <CategoryTile categoryId={level.categoryId} />}
-            <Column gap="none" flex={1}>
-              <Text variant="bodyStrong">{labelValues.name}</Text>
-              <Text variant="secondary">
-                {joinDetails(level.locationName, formatTimestamp(alert.raisedAt))}
-              </Text>
-            </Column>
-            <StockBadge level={level} />
-          </Row>
+          <Column flex={isOneLine ? 1 : undefined}>
+            <AlertHeading alert={alert} />
+          </Column>
           <Column gap="sm" style={[styles.quantity, isOneLine && styles.oneLineQuantity]}>
             <Row wrap justify="space-between" align="baseline" gap="xs">
               <Text variant="label" style={styles.onHand}>
@@ -99,17 +90,16 @@ export function AlertCard({ alert }: { alert: Alert }) {
               onPress={() => void dismissAlert()}
               style={styles.button}
             />
-            {isInventoryGranted && (
-              <Button
-                isCompact
-                label={t('alerts.open')}
-                accessibilityLabel={t('alerts.openLabel', labelValues)}
-                onPress={() =>
-                  router.navigate({ pathname: '/inventory', params: { stockId: level.id } })
-                }
-                style={styles.button}
-              />
-            )}
+            <AddToDraftButton
+              opensDraft
+              isCompact
+              variant="primary"
+              label={t('alerts.createOrder')}
+              accessibilityLabel={t('alerts.createOrderLabel', labelValues)}
+              variantId={level.variantId}
+              locationId={level.locationId}
+              style={styles.button}
+            />
           </Row>
         </View>
       </SwipeRow>
@@ -121,7 +111,7 @@ const useStyles = createStylesHook(({ palette }) => ({
   body: { padding: spacing.lg, gap: spacing.md, backgroundColor: palette.card },
   oneLineBody: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   quantity: { padding: spacing.md, borderRadius: radius.control, backgroundColor: palette.inset },
-  oneLineQuantity: { width: 264 },
+  oneLineQuantity: { width: 240 },
   onHand: { flexShrink: 1 },
   button: { flexGrow: 1, minWidth: 108 },
 }));

@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildLocation, buildMe, buildStockLevel } from '@dev/fake-api';
+import { buildOrder } from '@dev/fake-api/orderBuilders';
 import { buildAlert } from '@dev/fake-api/stockBuilders';
 import { renderApp } from '@dev/testing/renderApp';
 
@@ -65,6 +66,28 @@ it('does not link to the stock detail without the Inventory screen', async () =>
   expect(screen.queryByRole('button', { name: /^View stock/ })).toBeNull();
 });
 
+it("opens a draft order for the alert's item and location", async () => {
+  const order = buildOrder({ allowedActions: ['edit'] });
+  const { user, api, getPathname } = renderApp('/alerts', { rows: { ...rows, orders: [order] } });
+  api.setHandler('addToDraftOrder', () => order);
+
+  await user.press(await screen.findByRole('button', { name: /^Create PO/ }));
+
+  await waitFor(() => expect(getPathname()).toBe(`/orders/${order.id}/edit`));
+  expect(api.getRequests('addToDraftOrder')[0]?.body).toEqual({
+    variantId: level.variantId,
+    locationId: level.locationId,
+  });
+});
+
+it('does not offer Create PO to a member who may not order', async () => {
+  renderApp('/alerts', { rows: { ...rows, me: buildMe({ role: 'staff' }, ['addToDraftOrder']) } });
+
+  await findDismissButton();
+
+  expect(screen.queryByRole('button', { name: /^Create PO/ })).toBeNull();
+});
+
 it('disables Dismiss while offline and says why', async () => {
   const { setOnline } = renderApp('/alerts', { rows });
   await findDismissButton();
@@ -72,5 +95,5 @@ it('disables Dismiss while offline and says why', async () => {
   await setOnline(false);
 
   expect(await findDismissButton()).toBeDisabled();
-  expect(screen.getByText("You're offline. Connect to dismiss alerts.")).toBeOnTheScreen();
+  expect(screen.getByText("You're offline. Connect to act on alerts.")).toBeOnTheScreen();
 });

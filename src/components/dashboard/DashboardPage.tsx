@@ -13,6 +13,7 @@ import { FirstUseState } from './FirstUseState';
 import { LocationTotalsCard } from './LocationTotalsCard';
 import { RecentActivityCard } from './RecentActivityCard';
 import { SummaryTiles } from './SummaryTiles';
+import { TasksCard } from './TasksCard';
 import { ValueShareCard } from './ValueShareCard';
 
 function DashboardContent({ dashboard }: { dashboard: Dashboard }) {
@@ -26,7 +27,8 @@ function DashboardContent({ dashboard }: { dashboard: Dashboard }) {
         isStacked={!hasChart}
         main={
           <>
-            <LocationTotalsCard locations={locations} />
+            <TasksCard dashboard={dashboard} />
+            <LocationTotalsCard locations={locations} transfers={dashboard.transfers} />
             {hasChart && <ValueShareCard shares={valueShares} />}
           </>
         }

@@ -1,21 +1,25 @@
 import { router } from 'expo-router';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card, createStylesHook, ListRow, Text, Touchable } from '@/components/ui';
+import { Card, createStylesHook, ListRow, StatusBadge, Text, Touchable } from '@/components/ui';
 import { sizes, spacing } from '@/constants/theme';
 import { useSelectedLocation } from '@/context/SelectedLocationContext';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useIsGranted } from '@/hooks/useIsGranted';
-import type { LocationTotals } from '@/services/api/generated';
+import type { LocationTotals, TransferSummary } from '@/services/api/generated';
 
 import { LocationStatus } from './LocationStatus';
 import { useDashboardLayout } from './useDashboardLayout';
 
 const COLUMNS = ['location', 'units', 'value', 'status'] as const;
 
-interface LocationRowProps {
-  location: LocationTotals;
+interface TotalsRowProps {
+  name: string;
+  unitCount: number;
+  value: string;
+  status: ReactNode;
   onPress?: () => void;
 }
 
@@ -35,50 +39,54 @@ function TableHeader() {
   );
 }
 
-function TableRow({ location: { locationName, totals }, onPress }: LocationRowProps) {
+function TableRow({ name, unitCount, value, status, onPress }: TotalsRowProps) {
   const { formatMoney, formatNumber } = useFormatters();
   const styles = useStyles();
   const Container = onPress ? Touchable : View;
   return (
     <Container onPress={onPress} style={styles.row}>
       <Text variant="bodyStrong" style={styles.location}>
-        {locationName}
+        {name}
       </Text>
       <View style={styles.units}>
-        <Text isTabular>{formatNumber(totals.unitCount)}</Text>
+        <Text isTabular>{formatNumber(unitCount)}</Text>
       </View>
       <View style={styles.value}>
-        <Text isTabular>{formatMoney(totals.value)}</Text>
+        <Text isTabular>{formatMoney(value)}</Text>
       </View>
-      <View style={styles.status}>
-        <LocationStatus totals={totals} />
-      </View>
+      <View style={styles.status}>{status}</View>
     </Container>
   );
 }
 
-function CompactRow({ location: { locationName, totals }, onPress }: LocationRowProps) {
+function CompactRow({ name, unitCount, value, status, onPress }: TotalsRowProps) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   return (
     <ListRow
-      title={locationName}
+      title={name}
       subtitle={t('dashboard.locations.summary', {
-        count: totals.unitCount,
-        value: formatMoney(totals.value),
+        count: unitCount,
+        value: formatMoney(value),
       })}
-      trailing={<LocationStatus totals={totals} />}
+      trailing={status}
       onPress={onPress}
     />
   );
 }
 
-export function LocationTotalsCard({ locations }: { locations: LocationTotals[] }) {
+interface LocationTotalsCardProps {
+  locations: LocationTotals[];
+  transfers: TransferSummary;
+}
+
+export function LocationTotalsCard({ locations, transfers }: LocationTotalsCardProps) {
   const { t } = useTranslation();
   const { hasTable } = useDashboardLayout();
   const { selectLocation } = useSelectedLocation();
   const isInventoryGranted = useIsGranted('inventory');
-  const LocationRow = hasTable ? TableRow : CompactRow;
+  const areTransfersGranted = useIsGranted('transfers');
+  const TotalsRow = hasTable ? TableRow : CompactRow;
 
   function openInventory(locationId: string) {
     selectLocation(locationId);
@@ -88,13 +96,27 @@ export function LocationTotalsCard({ locations }: { locations: LocationTotals[] 
   return (
     <Card variant="rows" title={t('dashboard.locations.title')}>
       {hasTable && <TableHeader />}
-      {locations.map((location) => (
-        <LocationRow
-          key={location.locationId}
-          location={location}
-          onPress={isInventoryGranted ? () => openInventory(location.locationId) : undefined}
+      {locations.map(({ locationId, locationName, totals }) => (
+        <TotalsRow
+          key={locationId}
+          name={locationName}
+          unitCount={totals.unitCount}
+          value={totals.value}
+          status={<LocationStatus totals={totals} />}
+          onPress={isInventoryGranted ? () => openInventory(locationId) : undefined}
         />
       ))}
+      {transfers.inTransitUnitCount > 0 && (
+        <TotalsRow
+          name={t('dashboard.locations.inTransit')}
+          unitCount={transfers.inTransitUnitCount}
+          value={transfers.inTransitValue}
+          status={<StatusBadge tone="indigo" label={t('dashboard.locations.onTheWay')} />}
+          onPress={
+            areTransfersGranted ? () => router.navigate('/transfers?status=in_transit') : undefined
+          }
+        />
+      )}
     </Card>
   );
 }

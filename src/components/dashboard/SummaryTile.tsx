@@ -41,15 +41,29 @@ interface SummaryTileProps {
   label: string;
   value: string;
   caption: string;
+  /** A colored line under the caption. */
+  highlight?: { text: string; tone: Tone };
   /** Absent when the member may not open the tile's list. */
   onPress?: () => void;
 }
 
-export function SummaryTile({ icon, tone, label, value, caption, onPress }: SummaryTileProps) {
+export function SummaryTile({
+  icon,
+  tone,
+  label,
+  value,
+  caption,
+  highlight,
+  onPress,
+}: SummaryTileProps) {
   const { t } = useTranslation();
   const { tones } = useAppTheme();
   const styles = useStyles();
-  const accessibilityLabel = t('dashboard.tiles.label', { label, value, caption });
+  const accessibilityLabel = t('dashboard.tiles.label', {
+    label,
+    value,
+    caption: highlight ? `${caption}. ${highlight.text}` : caption,
+  });
   const tileStyle = [styles.tile, { borderBottomColor: tones[tone].bright }];
   const content = (
     <>
@@ -62,6 +76,11 @@ export function SummaryTile({ icon, tone, label, value, caption, onPress }: Summ
       </Row>
       <FittedFigure value={value} />
       <Text variant="secondary">{caption}</Text>
+      {highlight && (
+        <Text variant="secondary" weight="semibold" color={highlight.tone}>
+          {highlight.text}
+        </Text>
+      )}
     </>
   );
 

@@ -1,6 +1,7 @@
 import { router, type Href } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { openStatuses } from '@/components/orders/orderStatuses';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useIsGranted } from '@/hooks/useIsGranted';
 import type { Dashboard } from '@/services/api/generated';
@@ -12,12 +13,29 @@ function createLinkHandler(isGranted: boolean, href: Href) {
   return isGranted ? () => router.navigate(href) : undefined;
 }
 
-export function SummaryTiles({ dashboard }: { dashboard: Dashboard }) {
+/** Non-breaking spaces keep each count on the same line as its status. */
+function joinCounts(counts: string[]): string {
+  return counts.map((text) => text.replaceAll(' ', '\u00A0')).join(', ');
+}
+
+export function SummaryTiles({
+  dashboard: { stock, orders, transfers },
+}: {
+  dashboard: Dashboard;
+}) {
   const { t } = useTranslation();
   const { formatMoney, formatNumber } = useFormatters();
   const isInventoryGranted = useIsGranted('inventory');
-  const isAlertsGranted = useIsGranted('alerts');
-  const { value, unitCount, lowStockCount, outOfStockCount } = dashboard.stock.totals;
+  const areOrdersGranted = useIsGranted('purchase_orders');
+  const areTransfersGranted = useIsGranted('transfers');
+  const { value, unitCount, lowStockCount, outOfStockCount } = stock.totals;
+  const orderCounts = orders.statusCounts.map(({ status, count }) =>
+    t(`dashboard.orderCounts.${status}`, { count }),
+  );
+  const transferCounts = transfers.statusCounts.map(({ status, count }) =>
+    t(`dashboard.transferCounts.${status}`, { count }),
+  );
+
   return (
     <TileGrid>
       <SummaryTile
@@ -26,31 +44,53 @@ export function SummaryTiles({ dashboard }: { dashboard: Dashboard }) {
         label={t('dashboard.tiles.stockValue')}
         value={formatMoney(value)}
         caption={t('dashboard.tiles.units', { count: unitCount })}
+        highlight={
+          transfers.inTransitUnitCount > 0
+            ? {
+                tone: 'indigo',
+                text: t('dashboard.tiles.inTransit', {
+                  value: formatMoney(transfers.inTransitValue),
+                }),
+              }
+            : undefined
+        }
         onPress={createLinkHandler(isInventoryGranted, '/inventory')}
-      />
-      <SummaryTile
-        icon="trending-down-outline"
-        tone="amber"
-        label={t('dashboard.tiles.lowStock')}
-        value={formatNumber(lowStockCount)}
-        caption={t('dashboard.tiles.lowStockCaption', { count: lowStockCount })}
-        onPress={createLinkHandler(isInventoryGranted, '/inventory?lowStock=true')}
       />
       <SummaryTile
         icon="alert-circle-outline"
         tone="red"
-        label={t('dashboard.tiles.outOfStock')}
-        value={formatNumber(outOfStockCount)}
-        caption={t('dashboard.tiles.outOfStockCaption', { count: outOfStockCount })}
-        onPress={createLinkHandler(isInventoryGranted, '/inventory?outOfStock=true')}
+        label={t('dashboard.tiles.lowStock')}
+        value={formatNumber(lowStockCount)}
+        caption={
+          lowStockCount > 0
+            ? t('dashboard.tiles.outOfStock', { count: outOfStockCount })
+            : t('dashboard.tiles.noLowStock')
+        }
+        onPress={createLinkHandler(isInventoryGranted, '/inventory?lowStock=true')}
       />
       <SummaryTile
-        icon="notifications-outline"
-        tone="blue"
-        label={t('dashboard.tiles.activeAlerts')}
-        value={formatNumber(dashboard.activeAlertCount)}
-        caption={t('dashboard.tiles.activeAlertsCaption', { count: dashboard.activeAlertCount })}
-        onPress={createLinkHandler(isAlertsGranted, '/alerts')}
+        icon="receipt-outline"
+        tone="amber"
+        label={t('dashboard.tiles.openOrders')}
+        value={formatNumber(orders.openCount)}
+        caption={joinCounts(orderCounts) || t('dashboard.tiles.noOrders')}
+        highlight={
+          orders.overdueCount > 0
+            ? { tone: 'red', text: t('dashboard.tiles.overdue', { count: orders.overdueCount }) }
+            : undefined
+        }
+        onPress={createLinkHandler(areOrdersGranted, {
+          pathname: '/orders',
+          params: { status: openStatuses.join(',') },
+        })}
+      />
+      <SummaryTile
+        icon="swap-horizontal-outline"
+        tone="indigo"
+        label={t('dashboard.tiles.pendingTransfers')}
+        value={formatNumber(transfers.pendingCount)}
+        caption={joinCounts(transferCounts) || t('dashboard.tiles.noTransfers')}
+        onPress={createLinkHandler(areTransfersGranted, '/transfers')}
       />
     </TileGrid>
   );

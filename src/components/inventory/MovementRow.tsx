@@ -1,18 +1,20 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, Column, ListRow, StatusBadge, Text } from '@/components/ui';
+import { Button, Column, Icon, ListRow, StatusBadge, Text } from '@/components/ui';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { StockMovement } from '@/services/api/generated';
 
 import { joinDetails } from './stockLevelText';
 import { useAdjustmentUndo } from './useAdjustmentUndo';
+import { useSourceLink } from './useSourceLink';
 
 export function MovementRow({ movement }: { movement: StockMovement }) {
   const { t } = useTranslation();
   const { formatSignedNumber, formatTimestamp } = useFormatters();
   const isOnline = useIsOnline();
   const { undoAdjustment, isUndoing } = useAdjustmentUndo();
+  const openSource = useSourceLink(movement);
 
   const reason = t(`inventory.reasons.${movement.reason}`, { source: movement.sourceLabel });
   const title = movement.isReversal ? t('inventory.history.reversal', { reason }) : reason;
@@ -22,6 +24,7 @@ export function MovementRow({ movement }: { movement: StockMovement }) {
   return (
     <ListRow
       title={title}
+      onPress={openSource}
       subtitle={joinDetails(movement.memberName, formatTimestamp(movement.at), importFileName)}
       trailing={
         <>
@@ -38,6 +41,7 @@ export function MovementRow({ movement }: { movement: StockMovement }) {
               onPress={() => void undoAdjustment(movement.id)}
             />
           )}
+          {openSource && <Icon name="open-outline" size={18} color="secondary" />}
           <Column gap="none" align="flex-end">
             <Text variant="bodyStrong" isTabular color={movement.quantity > 0 ? 'green' : 'text'}>
               {quantity}

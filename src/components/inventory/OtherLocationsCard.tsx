@@ -1,9 +1,45 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { Banner, Card, ListRow, Text } from '@/components/ui';
+import { Banner, Button, Card, Column, ListRow, Row } from '@/components/ui';
+import { spacing } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsGranted } from '@/hooks/useIsGranted';
 import { useOtherLocationQuantities } from '@/hooks/useStock';
-import type { StockLevel } from '@/services/api/generated';
+import type { LocationQuantity, StockLevel } from '@/services/api/generated';
+
+/** Opens a new transfer. A low row asks for what brings it to twice its threshold, as an order does. */
+function RequestButton({ level, source }: { level: StockLevel; source: LocationQuantity }) {
+  const { t } = useTranslation();
+  const quantity = level.isLow
+    ? Math.min(2 * level.reorderThreshold - level.onHand, source.onHand)
+    : 1;
+  const label = level.isLow
+    ? t('inventory.otherLocations.requestQuantity', { quantity })
+    : t('inventory.otherLocations.request');
+  const params = {
+    fromLocationId: source.locationId,
+    toLocationId: level.locationId,
+    variantId: level.variantId,
+    quantity,
+  };
+
+  return (
+    <Button
+      variant="secondary"
+      isCompact
+      icon="swap-horizontal-outline"
+      label={label}
+      accessibilityLabel={t('inventory.otherLocations.requestLabel', {
+        action: label,
+        location: source.locationName,
+      })}
+      onPress={() => router.navigate({ pathname: '/transfers/new', params }, { withAnchor: true })}
+      style={styles.requestButton}
+    />
+  );
+}
 
 interface OtherLocationsCardProps {
   level: StockLevel;
@@ -12,8 +48,9 @@ interface OtherLocationsCardProps {
 
 export function OtherLocationsCard({ level, onOpen }: OtherLocationsCardProps) {
   const { t } = useTranslation();
-  const { formatNumber, formatQuantity } = useFormatters();
-  const { data: quantities, isLoadingError, refetch } = useOtherLocationQuantities(level.id);
+  const { formatQuantity } = useFormatters();
+  const { data: sources, isLoadingError, refetch } = useOtherLocationQuantities(level.id);
+  const canRequest = useIsGranted('transfers') && !level.archived;
 
   if (isLoadingError) {
     return (
@@ -24,23 +61,34 @@ export function OtherLocationsCard({ level, onOpen }: OtherLocationsCardProps) {
       />
     );
   }
-  if (!quantities?.length) return null;
+  if (!sources?.length) return null;
 
   return (
     <Card variant="rows" title={t('inventory.otherLocations.title')}>
-      {quantities.map(({ locationId, locationName, onHand, stockLevelId }) => (
-        <ListRow
-          key={locationId}
-          title={locationName}
-          accessibilityLabel={t('inventory.otherLocations.label', {
-            location: locationName,
-            quantity: formatQuantity(onHand, level.unit),
-          })}
-          trailing={<Text variant="figure">{formatNumber(onHand)}</Text>}
-          hasChevron={stockLevelId !== undefined}
-          onPress={stockLevelId ? () => onOpen(stockLevelId) : undefined}
-        />
-      ))}
+      {sources.map((source) => {
+        const { locationName, stockLevelId } = source;
+        const quantity = formatQuantity(source.onHand, level.unit);
+        const hasButton = canRequest && source.onHand > 0;
+        return (
+          <Row key={source.locationId} gap="none">
+            <Column flex={1}>
+              <ListRow
+                title={locationName}
+                subtitle={t('inventory.otherLocations.onHand', { quantity })}
+                accessibilityLabel={t('inventory.otherLocations.label', {
+                  location: locationName,
+                  quantity,
+                })}
+                hasChevron={stockLevelId !== undefined && !hasButton}
+                onPress={stockLevelId ? () => onOpen(stockLevelId) : undefined}
+              />
+            </Column>
+            {hasButton && <RequestButton level={level} source={source} />}
+          </Row>
+        );
+      })}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ requestButton: { maxWidth: '50%', marginRight: spacing.lg } });

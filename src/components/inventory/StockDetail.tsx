@@ -7,6 +7,7 @@ import type { StockLevel } from '@/services/api/generated';
 
 import { AdjustSheet } from './AdjustSheet';
 import { HistoryCard } from './HistoryCard';
+import { IncomingStockCard } from './IncomingStockCard';
 import { OtherLocationsCard } from './OtherLocationsCard';
 import { StockSummaryCard } from './StockSummaryCard';
 import { ThresholdSheet } from './ThresholdSheet';
@@ -34,6 +35,7 @@ export function StockDetail({ stockId, onOpen, onRecordUse }: StockDetailProps) 
               onAdjust={() => setOpenSheet('adjust')}
               onEditThreshold={() => setOpenSheet('threshold')}
             />
+            <IncomingStockCard level={level} />
             <OtherLocationsCard level={level} onOpen={onOpen} />
             <HistoryCard stockId={stockId} />
           </ScrollPane>

@@ -46,6 +46,32 @@ function describeAdjustment(
       };
     case 'opening_balance':
       return { icon: 'flag-outline', tone: 'green', sentence: t('activity.stock.opened', values) };
+    case 'receipt':
+      return {
+        icon: 'download-outline',
+        tone: 'green',
+        sentence: t('activity.stock.received', values),
+      };
+    case 'reconciliation':
+      return {
+        icon: 'git-compare-outline',
+        tone: 'amber',
+        sentence: t('activity.stock.reconciled', { name }),
+      };
+    case 'transfer_out':
+      return { icon: 'car-outline', tone: 'indigo', sentence: t('activity.stock.sent', values) };
+    case 'transfer_in':
+      return {
+        icon: 'download-outline',
+        tone: 'indigo',
+        sentence: t('activity.stock.transferredIn', values),
+      };
+    case 'transfer_loss':
+      return {
+        icon: 'alert-circle-outline',
+        tone: 'red',
+        sentence: t('activity.stock.lost', values),
+      };
     default:
       return onHandAfter > onHandBefore
         ? { icon: 'add-circle-outline', tone: 'green', sentence: t('activity.stock.added', values) }

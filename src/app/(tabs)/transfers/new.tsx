@@ -1,0 +1,1 @@
+export { NewTransferPage as default } from '@/components/transfers/editor/NewTransferPage';

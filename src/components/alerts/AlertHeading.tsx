@@ -1,0 +1,54 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { CategoryTile } from '@/components/catalog/CategoryTile';
+import { formatLevelName, joinDetails } from '@/components/inventory/stockLevelText';
+import { StockBadge } from '@/components/inventory/StockStatus';
+import { Column, Icon, Row, Text, Touchable } from '@/components/ui';
+import { radius, spacing } from '@/constants/theme';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useIsGranted } from '@/hooks/useIsGranted';
+import type { Alert } from '@/services/api/generated';
+
+const MIN_WIDTH_WITH_TILE = 360;
+
+/** Names the low item, and opens its stock detail when Inventory is granted. */
+export function AlertHeading({ alert: { stockLevel: level, raisedAt } }: { alert: Alert }) {
+  const { t } = useTranslation();
+  const { formatTimestamp } = useFormatters();
+  const { width } = useWindowDimensions();
+  const isInventoryGranted = useIsGranted('inventory');
+  const name = formatLevelName(level);
+
+  const content = (
+    <Row gap="md">
+      {width >= MIN_WIDTH_WITH_TILE && <CategoryTile categoryId={level.categoryId} />}
+      <Column gap="none" flex={1}>
+        <Text variant="bodyStrong">{name}</Text>
+        <Text variant="secondary">
+          {joinDetails(level.locationName, formatTimestamp(raisedAt))}
+        </Text>
+      </Column>
+      <Row gap="xs">
+        <StockBadge level={level} />
+        {isInventoryGranted && <Icon name="chevron-forward" size={16} color="secondary" />}
+      </Row>
+    </Row>
+  );
+
+  if (!isInventoryGranted) return content;
+  return (
+    <Touchable
+      aria-label={t('alerts.openLabel', { name, location: level.locationName })}
+      onPress={() => router.navigate({ pathname: '/inventory', params: { stockId: level.id } })}
+      style={styles.link}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: { margin: -spacing.sm, padding: spacing.sm, borderRadius: radius.control },
+});

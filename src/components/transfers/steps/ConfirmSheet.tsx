@@ -1,0 +1,89 @@
+import { useTranslation } from 'react-i18next';
+
+import { Banner, FormTextField, Sheet, Text } from '@/components/ui';
+import { confirmTransfer, type TransferLine } from '@/services/api/generated';
+import { formatQuantity } from '@/utils/unit';
+
+import { formatRoute } from '../transferText';
+import { StepFooter } from './StepFooter';
+import { StepLines } from './StepLines';
+import { type LineSheetProps, useLineStepForm } from './useLineStepForm';
+
+export function ConfirmSheet(props: LineSheetProps) {
+  const { t } = useTranslation();
+  const { transfer, onClose } = props;
+  const sentLines = props.lines.filter(({ qtySent }) => qtySent > 0);
+  const form = useLineStepForm({
+    ...props,
+    lines: sentLines,
+    action: 'confirm',
+    sendRequest: ({ lines, note }) =>
+      confirmTransfer({
+        path: { id: transfer.id },
+        body: {
+          version: transfer.version,
+          lines: lines.map(({ lineId, quantity }) => ({ lineId, qtyReceived: quantity })),
+          // The note field is hidden once every quantity is back at its maximum.
+          note: lines.some(({ quantity, maxQuantity }) => quantity < maxQuantity) ? note : '',
+        },
+      }),
+  });
+  const lostCount = form.lineValues.reduce(
+    (sum, { quantity, maxQuantity }) => sum + Math.max(maxQuantity - quantity, 0),
+    0,
+  );
+  const hasLoss = lostCount > 0;
+
+  function describeLoss({ qtySent, unit }: TransferLine, quantity: number) {
+    if (quantity >= qtySent) return undefined;
+    const missingQuantity = formatQuantity(qtySent - quantity, unit);
+    return { isWarning: true, text: t('transfers.confirm.missing', { quantity: missingQuantity }) };
+  }
+
+  const submitLabel = hasLoss
+    ? t('transfers.confirm.submit', { received: form.totalQuantity, sent: transfer.totalSent })
+    : t('transfers.confirm.submitAll');
+  const preview = hasLoss ? (
+    <Banner tone="warning" message={t('transfers.confirm.loss', { count: lostCount })} />
+  ) : (
+    <Banner
+      tone="success"
+      message={t('transfers.confirm.complete', { location: transfer.toLocationName })}
+    />
+  );
+
+  return (
+    <Sheet
+      title={t('transfers.confirm.title', { refNo: transfer.refNo })}
+      subtitle={formatRoute(transfer)}
+      isDirty={form.isDirty}
+      isBusy={form.isSubmitting}
+      onClose={onClose}
+      footer={
+        <StepFooter form={form} submitLabel={submitLabel}>
+          {!form.hasExcess && preview}
+        </StepFooter>
+      }
+    >
+      <Text variant="label" color="muted">
+        {t('transfers.confirm.prompt')}
+      </Text>
+      <StepLines
+        form={form}
+        lines={sentLines}
+        getCaption={({ qtySent, unit }) =>
+          t('transfers.confirm.sent', { quantity: formatQuantity(qtySent, unit) })
+        }
+        getNotice={describeLoss}
+      />
+      {hasLoss && (
+        <FormTextField
+          control={form.control}
+          name="note"
+          label={t('transfers.confirm.note')}
+          isOptional
+        />
+      )}
+    </Sheet>
+  );
+}
