@@ -13,7 +13,7 @@ const browserDocumentPicker: DocumentPicker = {
 
 const doNothing = () => undefined;
 
-/** Storage, network state, ids and regional settings already work in a browser. */
+/** Storage, network state, links, ids and regional settings already work in a browser. */
 export const browserDeviceServices: DeviceServices = {
   ...nativeDeviceServices,
   documentPicker: browserDocumentPicker,

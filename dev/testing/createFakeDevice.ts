@@ -29,6 +29,7 @@ export function createFakeDevice(options: FakeDeviceOptions = {}) {
     },
     haptics: { notifySuccess: jest.fn(), notifyError: jest.fn(), notifySelection: jest.fn() },
     documentPicker: { pickDocument: jest.fn(async () => options.pickedDocument ?? null) },
+    openUrl: jest.fn(async (_url: string) => {}),
     generateId: () => randomUUID(),
     getRegionalSettings: () => ({ currency: 'CAD', timeZone: 'America/Toronto' }),
   } satisfies DeviceServices;

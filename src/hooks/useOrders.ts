@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { queryOptions, useQuery } from '@tanstack/react-query';
 
 import {
   getOrderSummary,
@@ -11,7 +11,11 @@ import { useCursorList } from './useCursorList';
 
 export type OrderFilters = Omit<NonNullable<ListPurchaseOrdersData['query']>, 'cursor' | 'limit'>;
 
-export const getOrderKey = (orderId: string) => ['order', orderId];
+export const getOrderQuery = (orderId: string) =>
+  queryOptions({
+    queryKey: ['order', orderId],
+    queryFn: async ({ signal }) => (await getPurchaseOrder({ path: { id: orderId }, signal })).data,
+  });
 
 export function useOrderList(filters: OrderFilters) {
   return useCursorList({
@@ -30,8 +34,5 @@ export function useOrderSummary(locationId: string | undefined) {
 }
 
 export function useOrder(orderId: string) {
-  return useQuery({
-    queryKey: getOrderKey(orderId),
-    queryFn: async ({ signal }) => (await getPurchaseOrder({ path: { id: orderId }, signal })).data,
-  });
+  return useQuery(getOrderQuery(orderId));
 }

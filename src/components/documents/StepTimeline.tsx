@@ -23,6 +23,8 @@ interface StepTimelineProps {
   steps: TimelineStep[];
   /** A rejection or cancellation. It replaces the steps that did not happen. */
   ending?: { label: string; event: TimelineEvent };
+  /** Uses the column on a tablet too, for a narrow pane. */
+  isVertical?: boolean;
 }
 
 type ShownStep = TimelineStep & { state: StepState };
@@ -41,7 +43,7 @@ export function StepTimeline(props: StepTimelineProps) {
   const { t } = useTranslation();
   const { isCompact, hasLargeText } = useLayout();
   const steps = listShownSteps(props);
-  const isVertical = isCompact || hasLargeText;
+  const isVertical = props.isVertical || isCompact || hasLargeText;
   const { ending } = props;
   return (
     <Card title={isVertical ? t('documents.timeline.title') : undefined}>

@@ -9,14 +9,15 @@ import { useFormatters } from '@/hooks/useFormatters';
 import type { PurchaseOrderHeader } from '@/services/api/generated';
 
 import { OrderStatusBadges } from './OrderStatusBadges';
-import { hasBeenSent, openStatuses } from './orderStatuses';
+import { isAwaitingGoods } from './orderStatuses';
+import { OrderTotals } from './OrderTotals';
 
 interface OrderRowProps {
   order: PurchaseOrderHeader;
   /** Absent when the member may not open orders. */
   onPress?: () => void;
   showsVendor?: boolean;
-  /** Lays the row out as one line, which needs about 800 points. */
+  /** Lays the row out as one line, which needs about 700 points. */
   isWide?: boolean;
   /** The button for the order's next action. */
   action?: ReactNode;
@@ -31,13 +32,11 @@ export function OrderRow({
 }: OrderRowProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const isExpected =
-    order.expectedDate && order.status !== 'received' && openStatuses.includes(order.status);
   const details = [
     order.locationName,
     t('orders.itemCount', { count: order.lineCount }),
-    isExpected
-      ? t('orders.row.expected', { date: formatDate(order.expectedDate ?? '') })
+    order.expectedDate && isAwaitingGoods(order.status)
+      ? t('orders.row.expected', { date: formatDate(order.expectedDate) })
       : t('orders.row.created', { name: order.createdByName, date: formatDate(order.createdAt) }),
   ];
 
@@ -76,31 +75,10 @@ export function OrderRow({
 }
 
 function OrderAmounts({ order }: { order: PurchaseOrderHeader }) {
-  const { t } = useTranslation();
-  const { formatMoney } = useFormatters();
-  const isSent = hasBeenSent(order.status);
   const total = new Big(order.total);
-  const amounts = [
-    { label: t('orders.totals.ordered'), amount: order.total },
-    ...(isSent
-      ? [
-          { label: t('orders.totals.received'), amount: order.receivedTotal },
-          { label: t('orders.totals.outstanding'), amount: order.outstandingTotal },
-        ]
-      : []),
-  ];
   return (
     <Column gap="sm">
-      <Row wrap gap="sm">
-        {amounts.map(({ label, amount }) => (
-          <View key={label} style={styles.amount}>
-            <Text variant="secondary">{label}</Text>
-            <Text variant="bodyStrong" isTabular>
-              {formatMoney(amount)}
-            </Text>
-          </View>
-        ))}
-      </Row>
+      <OrderTotals order={order} isSpread variant="bodyStrong" />
       {order.status === 'partially_received' && total.gt(0) && (
         <Meter fraction={total.minus(order.outstandingTotal).div(total).toNumber()} tone="amber" />
       )}
@@ -112,7 +90,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { padding: spacing.lg, gap: spacing.md },
   action: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
-  amount: { flexGrow: 1, minWidth: '30%' },
   wideRow: { flexDirection: 'row', alignItems: 'center' },
   wideContent: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   wideAmounts: { width: 300 },

@@ -13,3 +13,7 @@ const sentStatuses: OrderStatus[] = ['sent', 'partially_received', 'received', '
 
 /** True once the vendor has the order, which is when received quantities have a meaning. */
 export const hasBeenSent = (status: OrderStatus) => sentStatuses.includes(status);
+
+/** True while goods can still arrive, which is when the expected date has a meaning. */
+export const isAwaitingGoods = (status: OrderStatus) =>
+  status !== 'received' && openStatuses.includes(status);

@@ -40,6 +40,8 @@ export interface DeviceServices {
   network: NetworkMonitor;
   haptics: Haptics;
   documentPicker: DocumentPicker;
+  /** Hands a URL to the system, which shows it in the browser or a document viewer. */
+  openUrl(url: string): Promise<void>;
   generateId(): string;
   getRegionalSettings(): RegionalSettings;
 }

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { getCalendars, getLocales } from 'expo-localization';
+import { Linking } from 'react-native';
 
 import type { DeviceServices } from './DeviceServices';
 import { nativeDocumentPicker } from './nativeDocumentPicker';
@@ -12,6 +13,7 @@ export const nativeDeviceServices: DeviceServices = {
   network: nativeNetworkMonitor,
   haptics: nativeHaptics,
   documentPicker: nativeDocumentPicker,
+  openUrl: (url) => Linking.openURL(url),
   generateId: randomUUID,
   getRegionalSettings: () => ({
     currency: getLocales()[0]?.currencyCode ?? undefined,

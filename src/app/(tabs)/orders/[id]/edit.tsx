@@ -1,0 +1,1 @@
+export { EditOrderPage as default } from '@/components/orders/editor/EditOrderPage';

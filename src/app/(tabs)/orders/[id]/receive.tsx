@@ -1,0 +1,1 @@
+export { ReceiveOrderPage as default } from '@/components/orders/receive/ReceiveOrderPage';

@@ -1,0 +1,1 @@
+export { ReconcileOrderPage as default } from '@/components/orders/reconcile/ReconcileOrderPage';

@@ -1,0 +1,1 @@
+export { NewOrderPage as default } from '@/components/orders/editor/NewOrderPage';
