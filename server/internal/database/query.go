@@ -3,6 +3,7 @@ package database
 import (
 	"errors"
 	"fmt"
+	"reflect"
 
 	"github.com/jackc/pgx/v5/pgconn"
 	"gorm.io/gorm"
@@ -50,7 +51,7 @@ func InsertAll[T any](query *gorm.DB, rows []T) error {
 	if err := query.Create(&rows).Error; err != nil {
 		return fmt.Errorf("insert %d rows of %T: %w", len(rows), rows, err)
 	}
-	return nil
+	return AnalyzeAfterWrite(query, query.NamingStrategy.TableName(reflect.TypeFor[T]().Name()), len(rows))
 }
 
 // UpsertAll inserts rows, and replaces each row whose id exists. It is GORM's way to update many in one statement.

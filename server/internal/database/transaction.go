@@ -60,6 +60,10 @@ func RunWithoutResult(ctx context.Context, db *Database, run func(tx *Transactio
 // AcquireLock blocks until no other transaction holds the advisory lock with this name.
 // The lock is released at commit or rollback.
 func (tx *Transaction) AcquireLock(name string) error {
+	return acquireLock(tx.DB, name)
+}
+
+func acquireLock(tx *gorm.DB, name string) error {
 	if err := tx.Exec("SELECT pg_advisory_xact_lock(hashtextextended(?, 0))", name).Error; err != nil {
 		return fmt.Errorf("acquire advisory lock %q: %w", name, err)
 	}

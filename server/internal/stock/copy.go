@@ -22,6 +22,9 @@ func CopyLevels(tx *database.Transaction, actor authorization.Actor, fromLocatio
 	if err != nil {
 		return fmt.Errorf("copy stock levels from location %s to %s: %w", fromLocationID, toLocationID, err)
 	}
+	if err := database.AnalyzeAfterWrite(tx.DB, "stock_levels", len(copies)); err != nil {
+		return err
+	}
 	changes := make([]alert.LevelChange, len(copies))
 	for index, level := range copies {
 		changes[index].After = level

@@ -68,5 +68,5 @@ func CreateMissingLevels(tx *database.Transaction, actor authorization.Actor, ke
 	if err != nil {
 		return fmt.Errorf("create %d stock levels: %w", len(keys), err)
 	}
-	return nil
+	return database.AnalyzeAfterWrite(tx.DB, "stock_levels", len(keys))
 }
