@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import { createProduct, type ProductInput } from '@/services/api/generated';
 
@@ -19,8 +19,8 @@ export async function createStockedProduct(owner: Owner, overrides: Partial<Prod
   return data;
 }
 
-export const getButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
+export const getButton = (parent: Page | Locator, name: string | RegExp) =>
+  parent.getByRole('button', { name, exact: true });
 
 export const getTextbox = (page: Page, name: string) =>
   page.getByRole('textbox', { name, exact: true });

@@ -21,6 +21,10 @@ export interface ImportUpload {
   preview: ImportPreview;
 }
 
+interface UploadInput extends Pick<ImportOptions, 'kind' | 'locationId' | 'vendorId'> {
+  document: PickedDocument;
+}
+
 /** Extends the usual timeout in proportion to the file, because a timeout cancels the commit. */
 function getTimeout({ sizeInBytes = 0 }: PickedDocument): number {
   return (
@@ -31,11 +35,10 @@ function getTimeout({ sizeInBytes = 0 }: PickedDocument): number {
 export function useCreateImport() {
   const [uploadedFraction, setUploadedFraction] = useState(0);
   const mutation = useMutation({
-    async mutationFn(input: { document: PickedDocument; locationId?: string }) {
-      const { document, locationId } = input;
+    async mutationFn({ document, ...options }: UploadInput) {
       setUploadedFraction(0);
       const { data: preview } = await createImport({
-        body: { file: document.file, locationId },
+        body: { file: document.file, ...options },
         bodySerializer: serializeMultipartBody,
         timeout: getTimeout(document),
         onUploadProgress: ({ progress = 0 }) => setUploadedFraction(progress),
@@ -63,7 +66,9 @@ export function useCommitImport({ document, preview }: ImportUpload) {
   return useMutation({
     async mutationFn(skipInvalidRows: boolean) {
       const body: ImportOptions = {
+        kind: preview.kind,
         locationId: preview.locationId,
+        vendorId: preview.vendorId,
         columns: preview.columns.map(({ index, field }) => ({ index, field })),
         answers: Object.fromEntries(preview.questions.map(({ key, answer = '' }) => [key, answer])),
         skipInvalidRows,

@@ -8,13 +8,14 @@ import { FakeHttpError, getPage, getRow } from '../helpers';
 import type { FakeHandlers } from '../types';
 
 function buildSavedProduct(input: ProductInput, stored?: Product): Product {
-  const { name, unit, categoryId, variants } = input;
+  const { name, unit, categoryId, defaultVendorId, variants } = input;
   return buildProduct(
     {
       id: stored?.id ?? randomUUID(),
       name,
       unit,
       categoryId: categoryId ?? undefined,
+      defaultVendorId: defaultVendorId ?? undefined,
       version: (stored?.version ?? 0) + 1,
     },
     variants.map((variant) => ({ ...variant, id: variant.id ?? randomUUID(), stockLevels: [] })),

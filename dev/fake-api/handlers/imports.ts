@@ -49,6 +49,8 @@ export const importHandlers: FakeHandlers = {
 
   previewImport({ path, body }, rows) {
     const preview = getRow(rows.imports, path.id);
+    preview.kind = body.kind ?? preview.kind;
+    preview.vendorId = body.vendorId ?? preview.vendorId;
     preview.locationId = body.locationId ?? preview.locationId;
     for (const column of preview.columns) {
       column.field =

@@ -1,6 +1,7 @@
 import { QueryState, ScrollPane } from '@/components/ui';
 import { useProduct } from '@/hooks/useProducts';
 
+import { DefaultVendorCard } from './DefaultVendorCard';
 import { ProductSummaryCard } from './ProductSummaryCard';
 import { VariantStockCard } from './VariantStockCard';
 
@@ -13,9 +14,11 @@ export function ProductDetail({ productId }: { productId: string }) {
         return (
           <ScrollPane onRefresh={query.refetch}>
             <ProductSummaryCard product={product} variants={variants} />
+            <DefaultVendorCard product={product} />
             {variants.map((variant) => (
               <VariantStockCard
                 key={variant.id}
+                product={product}
                 variant={variant}
                 isOnlyVariant={variants.length === 1}
               />

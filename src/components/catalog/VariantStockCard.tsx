@@ -1,24 +1,29 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { AddToDraftButton } from '@/components/orders/AddToDraftButton';
 import { Card, Column, createStylesHook, ListRow, Row, StatusBadge, Text } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useSelectedLocation } from '@/context/SelectedLocationContext';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsAllowed } from '@/hooks/useIsAllowed';
 import { useIsGranted } from '@/hooks/useIsGranted';
-import type { Variant, VariantStockLevel } from '@/services/api/generated';
+import type { Product, Variant, VariantStockLevel } from '@/services/api/generated';
+import { formatItemName } from '@/utils/itemName';
 
 interface VariantStockCardProps {
+  product: Product;
   variant: Variant;
   /** The product's summary already shows an only variant's SKU and cost. */
   isOnlyVariant: boolean;
 }
 
-export function VariantStockCard({ variant, isOnlyVariant }: VariantStockCardProps) {
+export function VariantStockCard({ product, variant, isOnlyVariant }: VariantStockCardProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { name, sku, unitCost, stockLevels = [] } = variant;
   const { formatUnitCost } = useFormatters();
+  const canOrder = useIsAllowed('addToDraftOrder') && !product.archived;
   return (
     <Card variant="rows" title={isOnlyVariant ? t('catalog.detail.stock') : undefined}>
       {!isOnlyVariant && (
@@ -45,6 +50,16 @@ export function VariantStockCard({ variant, isOnlyVariant }: VariantStockCardPro
         <Text color="secondary" style={styles.row}>
           {t('catalog.detail.notStocked')}
         </Text>
+      )}
+      {canOrder && (
+        <AddToDraftButton
+          variantId={variant.id}
+          variant="text"
+          label={t('catalog.actions.addToDraft')}
+          accessibilityLabel={t('catalog.actions.addNamedToDraft', {
+            name: formatItemName(product.name, name),
+          })}
+        />
       )}
     </Card>
   );

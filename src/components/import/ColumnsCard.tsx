@@ -2,14 +2,19 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Card, ListRow, OptionSheet, StatusBadge, Text } from '@/components/ui';
-import type { ImportColumn, ImportColumnMapping, ImportField } from '@/services/api/generated';
+import type {
+  ImportColumn,
+  ImportColumnMapping,
+  ImportField,
+  ImportKind,
+} from '@/services/api/generated';
 
-import { IMPORTED_FIELDS } from './fields';
+import { FIELDS_BY_KIND } from './fields';
 
 const MAX_COLUMNS_WITHOUT_COLLAPSING = 10;
-const FIELD_OPTIONS = ['ignored', ...IMPORTED_FIELDS] as const;
 
 interface ColumnsCardProps {
+  kind: ImportKind;
   columns: ImportColumn[];
   disabled: boolean;
   onChange: (columns: ImportColumnMapping[]) => void;
@@ -23,7 +28,7 @@ function assignField(columns: ImportColumn[], columnIndex: number, field: Import
   });
 }
 
-export function ColumnsCard({ columns, disabled, onChange }: ColumnsCardProps) {
+export function ColumnsCard({ kind, columns, disabled, onChange }: ColumnsCardProps) {
   const { t } = useTranslation();
   const [editedColumn, setEditedColumn] = useState<ImportColumn>();
   // Without a SKU column the user has to map by hand, so every column starts visible.
@@ -33,6 +38,7 @@ export function ColumnsCard({ columns, disabled, onChange }: ColumnsCardProps) {
   );
   const visibleColumns = columns.filter(({ field }) => showsIgnored || field !== 'ignored');
   const hiddenCount = columns.length - visibleColumns.length;
+  const fieldOptions: ImportField[] = ['ignored', ...FIELDS_BY_KIND[kind]];
 
   return (
     <>
@@ -67,7 +73,7 @@ export function ColumnsCard({ columns, disabled, onChange }: ColumnsCardProps) {
       {editedColumn && (
         <OptionSheet
           title={t('imports.columns.sheetTitle', { header: editedColumn.header })}
-          options={FIELD_OPTIONS.map((field) => ({
+          options={fieldOptions.map((field) => ({
             value: field,
             label: t(`imports.fields.${field}.label`),
             description: t(`imports.fields.${field}.description`),

@@ -5,11 +5,12 @@ import { StyleSheet } from 'react-native';
 
 import { Button, Column, ConfirmDialog, Row, Text, useLayout } from '@/components/ui';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import type { ImportSummary } from '@/services/api/generated';
+import type { ImportKind, ImportSummary } from '@/services/api/generated';
 
 import type { PreviewStatus } from './getPreviewStatus';
 
 interface CommitBarProps {
+  kind: ImportKind;
   summary: ImportSummary;
   previewStatus: PreviewStatus;
   isRefreshing: boolean;
@@ -17,12 +18,12 @@ interface CommitBarProps {
   onCommit: () => void;
 }
 
-function getCommitLabel(t: TFunction, { summary, previewStatus }: CommitBarProps): string {
+function getCommitLabel(t: TFunction, { kind, summary, previewStatus }: CommitBarProps): string {
   const { createdCount, updatedCount } = summary;
   const hasFinalCounts = previewStatus !== 'question' && previewStatus !== 'blocked';
   if (!hasFinalCounts || createdCount + updatedCount === 0) return t('imports.commit.unavailable');
-  if (updatedCount === 0) return t('imports.commit.add', { count: createdCount });
-  if (createdCount === 0) return t('imports.commit.update', { count: updatedCount });
+  if (updatedCount === 0) return t(`imports.commit.${kind}.add`, { count: createdCount });
+  if (createdCount === 0) return t(`imports.commit.${kind}.update`, { count: updatedCount });
   return t('imports.commit.addAndUpdate', { createdCount, updatedCount });
 }
 
@@ -33,7 +34,7 @@ function getStatus(props: CommitBarProps, isOnline: boolean) {
 }
 
 export function CommitBar(props: CommitBarProps) {
-  const { summary, isCommitting, onCommit } = props;
+  const { kind, summary, isCommitting, onCommit } = props;
   const { t } = useTranslation();
   const { isCompact, hasLargeText } = useLayout();
   const status = getStatus(props, useIsOnline());
@@ -59,7 +60,7 @@ export function CommitBar(props: CommitBarProps) {
       />
       {isConfirming && (
         <ConfirmDialog
-          title={t('imports.commit.confirmTitle', { count: summary.updatedCount })}
+          title={t(`imports.commit.${kind}.confirmTitle`, { count: summary.updatedCount })}
           message={t('imports.commit.confirmMessage')}
           confirmLabel={t('imports.commit.confirm')}
           onCancel={() => setIsConfirming(false)}

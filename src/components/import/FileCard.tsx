@@ -1,19 +1,24 @@
 import { useTranslation } from 'react-i18next';
 
-import { Card, Column, IconButton, IconTile, Row, Text } from '@/components/ui';
-import type { ImportPreview } from '@/services/api/generated';
+import { Card, Column, IconButton, IconTile, Row, SegmentedControl, Text } from '@/components/ui';
+import { useIsGranted } from '@/hooks/useIsGranted';
+import type { ImportOptions, ImportPreview } from '@/services/api/generated';
+import { zImportKind } from '@/services/api/generated/zod.gen';
 
 import { LocationField } from './LocationField';
+import { VendorField } from './VendorField';
 
 interface FileCardProps {
   preview: ImportPreview;
   disabled: boolean;
-  onLocationChange: (locationId: string) => void;
+  onOptionsChange: (options: ImportOptions) => void;
   onChangeFile: () => void;
 }
 
-export function FileCard({ preview, disabled, onLocationChange, onChangeFile }: FileCardProps) {
+export function FileCard({ preview, disabled, onOptionsChange, onChangeFile }: FileCardProps) {
   const { t } = useTranslation();
+  const isCatalogGranted = useIsGranted('catalog');
+  const isVendorsGranted = useIsGranted('vendors');
   return (
     <Card>
       <Row gap="md">
@@ -21,7 +26,10 @@ export function FileCard({ preview, disabled, onLocationChange, onChangeFile }: 
         <Column gap="none" flex={1}>
           <Text variant="bodyStrong">{preview.fileName}</Text>
           <Text variant="secondary">
-            {t('imports.file.rowCount', { count: preview.summary.rowCount })}
+            {[
+              t(`imports.kinds.${preview.kind}`),
+              t('imports.file.rowCount', { count: preview.summary.rowCount }),
+            ].join(' · ')}
           </Text>
         </Column>
         <IconButton
@@ -31,7 +39,31 @@ export function FileCard({ preview, disabled, onLocationChange, onChangeFile }: 
           onPress={onChangeFile}
         />
       </Row>
-      <LocationField value={preview.locationId} onChange={onLocationChange} disabled={disabled} />
+      {isCatalogGranted && isVendorsGranted && (
+        <SegmentedControl
+          label={t('imports.kinds.label')}
+          options={zImportKind.options.map((kind) => ({
+            value: kind,
+            label: t(`imports.kinds.${kind}`),
+            disabled,
+          }))}
+          value={preview.kind}
+          onChange={(kind) => onOptionsChange({ kind })}
+        />
+      )}
+      {preview.kind === 'price_list' ? (
+        <VendorField
+          value={preview.vendorId}
+          onChange={(vendorId) => onOptionsChange({ vendorId })}
+          disabled={disabled}
+        />
+      ) : (
+        <LocationField
+          value={preview.locationId}
+          onChange={(locationId) => onOptionsChange({ locationId })}
+          disabled={disabled}
+        />
+      )}
     </Card>
   );
 }

@@ -6,13 +6,15 @@ import { useDeviceServices } from '@/context/DeviceServicesContext';
 import { useSelectedLocation } from '@/context/SelectedLocationContext';
 import { BYTES_PER_MEGABYTE, useCreateImport, type ImportUpload } from '@/hooks/useImport';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import type { ImportKind } from '@/services/api/generated';
 import type { PickedDocument } from '@/services/device/DeviceServices';
 
 import { FieldGuideCard } from './FieldGuideCard';
 import { LocationField } from './LocationField';
 import { StepIndicator } from './StepIndicator';
 import { UploadPanel } from './UploadPanel';
-import { useImportHeader } from './useImportHeader';
+import { VendorField } from './VendorField';
+import type { ImportHeader } from './ImportHeader';
 
 const MAX_FILE_BYTES = 20 * BYTES_PER_MEGABYTE;
 
@@ -27,20 +29,30 @@ const MIME_TYPES = [
   'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
 ];
 
-export function FileStep({ onUploaded }: { onUploaded: (upload: ImportUpload) => void }) {
+interface FileStepProps {
+  header: ImportHeader;
+  expectedKind: ImportKind;
+  initialVendorId: string | undefined;
+  onUploaded: (upload: ImportUpload) => void;
+}
+
+export function FileStep({ header, expectedKind, initialVendorId, onUploaded }: FileStepProps) {
   const { t } = useTranslation();
-  const header = useImportHeader();
   const isOnline = useIsOnline();
   const { documentPicker } = useDeviceServices();
   const { location, locations } = useSelectedLocation();
   const { mutation, uploadedFraction } = useCreateImport();
   const [chosenLocationId, setChosenLocationId] = useState<string>();
+  const [vendorId, setVendorId] = useState(initialVendorId);
   const [pickerError, setPickerError] = useState<string>();
   const defaultLocation = locations.length === 1 ? locations[0] : location;
   const locationId = chosenLocationId ?? defaultLocation?.id;
 
   function uploadDocument(document: PickedDocument) {
-    mutation.mutate({ document, locationId }, { onSuccess: (upload) => onUploaded(upload) });
+    // Without `kind`, the server recognizes a price list that is opened from the catalog.
+    const options =
+      expectedKind === 'price_list' ? { kind: expectedKind, vendorId } : { locationId };
+    mutation.mutate({ document, ...options }, { onSuccess: (upload) => onUploaded(upload) });
   }
 
   async function chooseFile() {
@@ -95,13 +107,17 @@ export function FileStep({ onUploaded }: { onUploaded: (upload: ImportUpload) =>
           disabled={mutation.isPending || !isOnline}
           onPress={() => void chooseFile()}
         />
-        <LocationField
-          value={locationId}
-          onChange={setChosenLocationId}
-          disabled={mutation.isPending}
-        />
+        {expectedKind === 'price_list' ? (
+          <VendorField value={vendorId} onChange={setVendorId} disabled={mutation.isPending} />
+        ) : (
+          <LocationField
+            value={locationId}
+            onChange={setChosenLocationId}
+            disabled={mutation.isPending}
+          />
+        )}
       </Card>
-      <FieldGuideCard />
+      <FieldGuideCard kind={expectedKind} />
     </FormPage>
   );
 }

@@ -8,6 +8,7 @@ import type { ImportPreview, ImportRow, ImportRowEffect } from '@/services/api/g
 import { formatNumber } from '@/utils/number';
 
 import { ExpandableCard } from './ExpandableCard';
+import { PriceDetails } from './PriceDetails';
 
 const EFFECT_TONES: Record<ImportRowEffect, Tone> = {
   create: 'green',
@@ -32,14 +33,17 @@ function PreviewRow({ row }: { row: ImportRow }) {
   const { t } = useTranslation();
   const { formatUnitCost } = useFormatters();
   const { hasLargeText } = useLayout();
-  const details = [
-    row.sku,
-    row.category,
-    row.unit,
-    row.unitCost && formatUnitCost(row.unitCost),
-    row.reorderThreshold !== undefined &&
-      t('imports.rows.threshold', { threshold: row.reorderThreshold }),
-  ];
+  const { price } = row;
+  const details = price
+    ? [row.sku, price.vendorName, price.itemNumber]
+    : [
+        row.sku,
+        row.category,
+        row.unit,
+        row.unitCost && formatUnitCost(row.unitCost),
+        row.reorderThreshold !== undefined &&
+          t('imports.rows.threshold', { threshold: row.reorderThreshold }),
+      ];
   return (
     <ListRow
       title={[row.productName, row.variantName].filter(Boolean).join(', ')}
@@ -55,7 +59,9 @@ function PreviewRow({ row }: { row: ImportRow }) {
           />
         </Column>
       }
-    />
+    >
+      {price && <PriceDetails price={price} unit={row.unit ?? ''} />}
+    </ListRow>
   );
 }
 

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Banner, Button, Column, FormPage, goBack, IconTile, Text } from '@/components/ui';
+import { Banner, Button, Column, FormPage, IconTile, Text } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useSelectedLocation } from '@/context/SelectedLocationContext';
 import { useIsGranted } from '@/hooks/useIsGranted';
@@ -10,26 +10,29 @@ import type { ImportPreview } from '@/services/api/generated';
 
 import { StepIndicator } from './StepIndicator';
 import { SummaryCard } from './SummaryCard';
-import { useImportHeader } from './useImportHeader';
+import type { ImportHeader } from './ImportHeader';
 
 interface ResultStepProps {
+  header: ImportHeader;
   preview: ImportPreview;
   onStartOver: () => void;
 }
 
-export function ResultStep({ preview, onStartOver }: ResultStepProps) {
+export function ResultStep({ header, preview, onStartOver }: ResultStepProps) {
   const { t } = useTranslation();
-  const header = useImportHeader();
   const hasInventory = useIsGranted('inventory');
   const { locations, selectLocation } = useSelectedLocation();
-  const { fileName, locationId, summary } = preview;
+  const { kind, fileName, locationId, vendorId, summary } = preview;
   const location = locations.find(({ id }) => id === locationId);
 
-  function openInventory() {
-    selectLocation(locationId);
-    // The catalog tab keeps its stack, and should reopen on its list.
-    goBack('/catalog');
-    router.navigate('/inventory');
+  const productScreen = hasInventory ? 'inventory' : 'catalog';
+  const resultScreen = kind === 'price_list' ? 'vendors' : productScreen;
+
+  function openResultScreen() {
+    if (resultScreen === 'inventory') selectLocation(locationId);
+    // This tab keeps its stack, and should reopen on its list.
+    header.onBack();
+    router.navigate({ pathname: `/${resultScreen}`, params: vendorId ? { vendorId } : {} });
   }
 
   return (
@@ -37,11 +40,7 @@ export function ResultStep({ preview, onStartOver }: ResultStepProps) {
       {...header}
       footer={
         <>
-          {hasInventory ? (
-            <Button label={t('imports.result.viewInventory')} onPress={openInventory} />
-          ) : (
-            <Button label={t('imports.result.viewCatalog')} onPress={header.onBack} />
-          )}
+          <Button label={t(`imports.result.view.${resultScreen}`)} onPress={openResultScreen} />
           <Button
             variant="secondary"
             label={t('imports.result.importAnother')}
@@ -64,7 +63,7 @@ export function ResultStep({ preview, onStartOver }: ResultStepProps) {
                   fileName,
                   location: location.name,
                 })
-              : t('imports.result.catalog', { fileName })}
+              : t(`imports.result.${kind}`, { fileName })}
           </Text>
         </Column>
       </Column>

@@ -17,17 +17,17 @@ import { RequestErrorBanner } from './RequestErrorBanner';
 import { RowErrorsCard } from './RowErrorsCard';
 import { StepIndicator } from './StepIndicator';
 import { SummaryCard } from './SummaryCard';
-import { useImportHeader } from './useImportHeader';
+import type { ImportHeader } from './ImportHeader';
 
 interface ReviewStepProps {
+  header: ImportHeader;
   upload: ImportUpload;
   onPreviewChange: (preview: ImportPreview) => void;
   onStartOver: () => void;
 }
 
-export function ReviewStep({ upload, onPreviewChange, onStartOver }: ReviewStepProps) {
+export function ReviewStep({ header, upload, onPreviewChange, onStartOver }: ReviewStepProps) {
   const { t } = useTranslation();
-  const header = useImportHeader();
   const { isExpanded, hasLargeText } = useLayout();
   const { haptics } = useDeviceServices();
   const isOnline = useIsOnline();
@@ -65,12 +65,13 @@ export function ReviewStep({ upload, onPreviewChange, onStartOver }: ReviewStepP
     <FileCard
       preview={preview}
       disabled={isLocked}
-      onLocationChange={(locationId) => changeOptions({ locationId })}
+      onOptionsChange={changeOptions}
       onChangeFile={onStartOver}
     />
   );
   const columnsCard = (
     <ColumnsCard
+      kind={preview.kind}
       columns={preview.columns}
       disabled={isLocked}
       onChange={(columns) => changeOptions({ columns })}
@@ -129,6 +130,7 @@ export function ReviewStep({ upload, onPreviewChange, onStartOver }: ReviewStepP
             />
           )}
           <CommitBar
+            kind={preview.kind}
             summary={preview.summary}
             previewStatus={status}
             isRefreshing={previewMutation.isPending}

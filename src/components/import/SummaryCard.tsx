@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Card, Row, StatTile } from '@/components/ui';
+import { Card, Row, StatTile, Text } from '@/components/ui';
 import type { ImportSummary } from '@/services/api/generated';
 import { formatNumber } from '@/utils/number';
 
@@ -16,6 +16,11 @@ export function SummaryCard({ summary }: { summary: ImportSummary }) {
           value={formatNumber(summary.unchangedCount)}
         />
       </Row>
+      {summary.newVendorCount ? (
+        <Text color="muted">
+          {t('imports.summary.newVendorCount', { count: summary.newVendorCount })}
+        </Text>
+      ) : null}
     </Card>
   );
 }

@@ -7,7 +7,7 @@ const isBlank = (input: unknown) =>
 // A regular expression cannot describe itself, so the field's name selects the message.
 function translatePatternIssue(fieldName: PropertyKey | undefined): string {
   if (fieldName === 'email') return t('errors.validation.email');
-  if (fieldName === 'unitCost') return t('errors.validation.unitCost');
+  if (fieldName === 'unitCost' || fieldName === 'packPrice') return t('errors.validation.unitCost');
   return t('errors.validation.invalid');
 }
 

@@ -16,6 +16,7 @@ export function NewProductPage() {
     name,
     unit: t('catalog.editor.defaultUnit'),
     categoryId: '',
+    defaultVendorId: '',
     variants: [buildNewVariantValues(locationIds, { sku })],
   };
   return (

@@ -1,12 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
 import { FormTextField } from '@/components/ui';
+import type { Product } from '@/services/api/generated';
 
 import { CategoryField } from './CategoryField';
-import { FieldRow } from './FieldRow';
+import { DefaultVendorField } from './DefaultVendorField';
+import { FieldRow } from '@/components/editing/FieldRow';
 import { useProductFormContext } from './useProductForm';
 
-export function ProductFields() {
+export function ProductFields({ product }: { product: Product | undefined }) {
   const { t } = useTranslation();
   const { control, setFocus } = useProductFormContext();
   return (
@@ -34,6 +36,7 @@ export function ProductFields() {
           onSubmitEditing={() => setFocus('variants.0.sku')}
         />
       </FieldRow>
+      <DefaultVendorField product={product} />
     </>
   );
 }

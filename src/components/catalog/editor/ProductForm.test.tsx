@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildLocation, buildMe, DEFAULT_LOCATION_ID } from '@dev/fake-api';
 import { buildProduct } from '@dev/fake-api/catalogBuilders';
+import { buildVendor } from '@dev/fake-api/vendorBuilders';
 import { renderApp } from '@dev/testing/renderApp';
 
 const riverside = buildLocation({ name: 'Riverside' });
@@ -47,6 +48,7 @@ describe('new product', () => {
       name: 'Face masks',
       unit: 'each',
       categoryId: null,
+      defaultVendorId: null,
       variants: [
         {
           name: '',
@@ -172,6 +174,24 @@ describe('existing product', () => {
     const { submitAndGetBody } = await renderEditor(buildProduct({ defaultVendorId }));
 
     expect((await submitAndGetBody())?.defaultVendorId).toBe(defaultVendorId);
+  });
+
+  it('sends the chosen default vendor', async () => {
+    const vendor = buildVendor();
+    const { user, submitAndGetBody } = await renderEditor(buildProduct(), { vendors: [vendor] });
+
+    await user.press(getButton('Default vendor: None'));
+    await user.press(await screen.findByRole('radio', { name: vendor.name }));
+
+    expect((await submitAndGetBody())?.defaultVendorId).toBe(vendor.id);
+  });
+
+  it('names a default vendor that is archived', async () => {
+    await renderEditor(
+      buildProduct({ defaultVendorId: buildVendor().id, defaultVendorName: 'Closed Co' }),
+    );
+
+    expect(getButton('Default vendor: Closed Co')).toBeOnTheScreen();
   });
 
   it('omits a removed variant', async () => {

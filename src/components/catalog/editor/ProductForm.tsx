@@ -64,7 +64,7 @@ export function ProductForm({ title, product, initialValues }: ProductFormProps)
         }
       >
         <Card>
-          <ProductFields />
+          <ProductFields product={product} />
           {onlyVariant && (
             <VariantFields
               key={onlyVariant.id}

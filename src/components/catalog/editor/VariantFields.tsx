@@ -4,7 +4,7 @@ import { FormTextField } from '@/components/ui';
 import { useMember } from '@/context/SessionContext';
 import type { Product } from '@/services/api/generated';
 
-import { FieldRow } from './FieldRow';
+import { FieldRow } from '@/components/editing/FieldRow';
 import { SkuField } from './SkuField';
 import { useProductFormContext } from './useProductForm';
 

@@ -4,7 +4,14 @@ import type { ProductFormValues, VariantFormValues } from './productFormSchema';
 const small = { variantId: 's', name: 'S', sku: 'GLV-S', unitCost: '14.50', stockLevels: [] };
 const medium = { ...small, variantId: 'm', name: 'M', sku: 'GLV-M' };
 const large = { ...small, variantId: 'l', name: 'L', sku: 'GLV-L' };
-const base = { name: 'Gloves', unit: 'box', categoryId: '', version: 1, variants: [small, medium] };
+const base = {
+  name: 'Gloves',
+  unit: 'box',
+  categoryId: '',
+  defaultVendorId: '',
+  version: 1,
+  variants: [small, medium],
+};
 
 function mergeChanges(local: Partial<ProductFormValues>, remote: Partial<ProductFormValues>) {
   return mergeProductValues({

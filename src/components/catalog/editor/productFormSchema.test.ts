@@ -7,6 +7,7 @@ function parseVariant({ unitCost = '1', openingQuantity = '' }) {
     name: 'Patient bibs',
     unit: 'each',
     categoryId: '',
+    defaultVendorId: '',
     variants: [{ name: '', sku: 'BIB-500', unitCost, stockLevels }],
   }).data?.variants[0];
 }

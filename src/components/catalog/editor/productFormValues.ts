@@ -22,8 +22,7 @@ export function buildProductValues(product: Product): ProductFormValues {
     name: product.name,
     unit: product.unit,
     categoryId: product.categoryId ?? '',
-    // An update replaces the whole product, so a field without an input is sent back unchanged.
-    defaultVendorId: product.defaultVendorId,
+    defaultVendorId: product.defaultVendorId ?? '',
     version: product.version,
     variants: product.variants.filter((variant) => !variant.archived).map(buildVariantValues),
   };

@@ -1,0 +1,1 @@
+export { EditVendorPage as default } from '@/components/vendors/EditVendorPage';

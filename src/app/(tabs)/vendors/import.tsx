@@ -1,0 +1,1 @@
+export { PriceListImportPage as default } from '@/components/import/ImportPage';

@@ -1,0 +1,1 @@
+export { NewVendorPage as default } from '@/components/vendors/NewVendorPage';
