@@ -1,4 +1,4 @@
-import { createLocation, createProduct } from '@/services/api/generated';
+import { createLocation, createProduct, sendTransferNow } from '@/services/api/generated';
 
 import { createMember, getDemoAccount } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
@@ -67,13 +67,18 @@ test('dashboard, long names and large figures', async ({
     { locationId: location.id, openingQuantity: 198656 },
     { locationId: owner.locationId, openingQuantity: 78580, reorderThreshold: 100000 },
   ];
-  await createProduct({
+  const { data: product } = await createProduct({
     client,
     body: {
       name: 'Self-sealing sterilization pouches with dual internal indicators',
       unit: 'case',
       variants: [{ sku: 'STR-1', unitCost: '48.75', stockLevels }],
     },
+  });
+  const lines = product.variants.map(({ id }) => ({ variantId: id, quantity: 120_000 }));
+  await sendTransferNow({
+    client,
+    body: { fromLocationId: location.id, toLocationId: owner.locationId, lines },
   });
   if (isPhone) await page.setViewportSize({ width: 320, height: 844 });
 

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { confirmTransfer } from '@/services/api/generated';
+
 import { expect, test } from '../support/fixtures';
 import { suspendRequests } from '../support/network';
 import {
@@ -9,6 +11,7 @@ import {
   getDetailPath,
   recordUse,
 } from '../support/stock';
+import { addLocation, advanceTransfer, requestTransfer } from '../support/transfers';
 
 test('use 1', async ({ page, owner, openAs, saveScreenshot }) => {
   const level = await createStockLevel(owner, { onHand: 12, reorderThreshold: 10 });
@@ -31,6 +34,27 @@ test('use 1', async ({ page, owner, openAs, saveScreenshot }) => {
   await page.context().setOffline(true);
   await expect(getButton(page, 'Use 1')).toBeDisabled();
   await saveScreenshot('stock-detail-offline');
+});
+
+test('stock detail with transfers', async ({ page, owner, openAs, isPhone, saveScreenshot }) => {
+  const level = await createStockLevel(owner, { onHand: 73, reorderThreshold: 10 });
+  const storeroomId = await addLocation(owner, 'Central storeroom');
+  const transfer = await requestTransfer(owner, storeroomId, [level, 64]);
+  await advanceTransfer(owner, transfer, 'in_transit');
+  await confirmTransfer({ client: owner.client, path: { id: transfer.id } });
+  const incoming = await requestTransfer(owner, level.locationId, [
+    { ...level, locationId: storeroomId },
+    4,
+  ]);
+  await advanceTransfer(owner, incoming, 'in_transit');
+
+  await openAs(owner, getDetailPath(level));
+  await expect(getButton(page, /^Sent on TR-000001/)).toBeVisible();
+  await saveScreenshot('stock-detail-transfers');
+
+  await page.setViewportSize(isPhone ? { width: 320, height: 640 } : { width: 900, height: 700 });
+  await page.getByText('Opening balance').scrollIntoViewIfNeeded();
+  await saveScreenshot('stock-detail-transfers-narrow');
 });
 
 test('adjust', async ({ page, owner, openAs, saveScreenshot }) => {

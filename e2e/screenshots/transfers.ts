@@ -121,7 +121,7 @@ test('transfer steps', async ({ page, owner, openAs, saveScreenshot }) => {
 
   await cancelTransfer({ client: requester.client, path: { id: requested.id } });
   await page.getByRole('dialog').getByRole('button', { name: 'Reject TR-000005' }).click();
-  await expect(page.getByText('has already cancelled')).toBeVisible();
+  await expect(page.getByText('was already cancelled')).toBeVisible();
   await saveScreenshot('transfer-conflict');
 });
 

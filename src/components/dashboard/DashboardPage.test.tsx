@@ -21,11 +21,7 @@ describe('with stock', () => {
   it.each([
     [/^Stock value: \$11,902.40/, '/inventory', {}],
     ['Low stock: 7. 2 out of stock', '/inventory', { lowStock: 'true' }],
-    [
-      /^Open orders/,
-      '/orders',
-      { status: 'draft,submitted,approved,sent,partially_received,received' },
-    ],
+    [/^Open orders/, '/orders', { status: 'open' }],
     [/^Pending transfers/, '/transfers', {}],
     ['See all', '/activity', {}],
   ])('opens the list behind %s', async (name, expectedPath, expectedParams) => {

@@ -1,7 +1,6 @@
 import { router, type Href } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { openStatuses } from '@/components/orders/orderStatuses';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useIsGranted } from '@/hooks/useIsGranted';
 import type { Dashboard } from '@/services/api/generated';
@@ -79,10 +78,7 @@ export function SummaryTiles({
             ? { tone: 'red', text: t('dashboard.tiles.overdue', { count: orders.overdueCount }) }
             : undefined
         }
-        onPress={createLinkHandler(areOrdersGranted, {
-          pathname: '/orders',
-          params: { status: openStatuses.join(',') },
-        })}
+        onPress={createLinkHandler(areOrdersGranted, '/orders?status=open')}
       />
       <SummaryTile
         icon="swap-horizontal-outline"

@@ -6,6 +6,8 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useIncomingStock } from '@/hooks/useStock';
 import type { StockLevel } from '@/services/api/generated';
 
+const FIELDS = ['onOrder', 'inTransit'] as const;
+
 export function IncomingStockCard({ level }: { level: StockLevel }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
@@ -21,7 +23,7 @@ export function IncomingStockCard({ level }: { level: StockLevel }) {
         />
       ) : (
         <Row wrap align="stretch">
-          {(['onOrder', 'inTransit'] as const).map((field) => (
+          {FIELDS.map((field) => (
             <StatTile
               key={field}
               label={t(`inventory.incoming.${field}`)}

@@ -32,7 +32,6 @@ function describeAdjustment(
       };
     case 'damaged':
     case 'expired':
-    case 'transfer_loss':
       return {
         icon: 'alert-circle-outline',
         tone: 'red',

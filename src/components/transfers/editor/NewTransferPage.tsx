@@ -56,7 +56,9 @@ function PrefilledForm({
 }
 
 export function NewTransferPage() {
-  const params = useLocalSearchParams<NewTransferParams>();
+  const { fromLocationId, toLocationId, variantId, quantity } =
+    useLocalSearchParams<NewTransferParams>();
+  const params = { fromLocationId, toLocationId, variantId, quantity };
   const canCreate = useIsAllowed('createTransfer');
   const locationsQuery = useLocations();
   const locations = locationsQuery.data;

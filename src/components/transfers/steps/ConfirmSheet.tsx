@@ -23,8 +23,7 @@ export function ConfirmSheet(props: LineSheetProps) {
         body: {
           version: transfer.version,
           lines: lines.map(({ lineId, quantity }) => ({ lineId, qtyReceived: quantity })),
-          // The note field is hidden once every quantity is back at its maximum.
-          note: lines.some(({ quantity, maxQuantity }) => quantity < maxQuantity) ? note : '',
+          note,
         },
       }),
   });
@@ -34,8 +33,9 @@ export function ConfirmSheet(props: LineSheetProps) {
   );
   const hasLoss = lostCount > 0;
 
+  // Every line has a notice, so that a step does not move another line's button under the finger.
   function describeLoss({ qtySent, unit }: TransferLine, quantity: number) {
-    if (quantity >= qtySent) return undefined;
+    if (quantity >= qtySent) return { text: t('transfers.confirm.noLoss') };
     const missingQuantity = formatQuantity(qtySent - quantity, unit);
     return { isWarning: true, text: t('transfers.confirm.missing', { quantity: missingQuantity }) };
   }
@@ -76,14 +76,13 @@ export function ConfirmSheet(props: LineSheetProps) {
         }
         getNotice={describeLoss}
       />
-      {hasLoss && (
-        <FormTextField
-          control={form.control}
-          name="note"
-          label={t('transfers.confirm.note')}
-          isOptional
-        />
-      )}
+      <FormTextField
+        control={form.control}
+        name="note"
+        label={t('transfers.confirm.note')}
+        placeholder={t('transfers.confirm.notePlaceholder')}
+        isOptional
+      />
     </Sheet>
   );
 }

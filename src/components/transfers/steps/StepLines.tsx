@@ -13,7 +13,7 @@ interface StepLinesProps {
   form: LineStepForm;
   lines: TransferLine[];
   getCaption: (line: TransferLine) => string;
-  getNotice: (line: TransferLine, quantity: number) => LineNoticeProps | undefined;
+  getNotice: (line: TransferLine, quantity: number) => LineNoticeProps;
 }
 
 export function StepLines({ form, lines, getCaption, getNotice }: StepLinesProps) {

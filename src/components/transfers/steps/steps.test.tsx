@@ -81,7 +81,7 @@ describe('Approve', () => {
       await pressButton('Approve TR-000001');
 
       expect(
-        await screen.findByText('Lee Chen has already approved TR-000001. Nothing was saved.'),
+        await screen.findByText('TR-000001 was already approved by Lee Chen. Nothing was saved.'),
       ).toBeOnTheScreen();
       expect(screen.getByRole('button', { name: 'Dispatch TR-000001' })).toBeOnTheScreen();
     },
