@@ -46,16 +46,16 @@ func (s *seeder) createCatalog(ctx context.Context) error {
 		}
 		for _, product := range category.products {
 			s.advanceClock(4 * time.Minute)
-			if err := s.createProduct(ctx, created.ID, product); err != nil {
+			if err := s.createProduct(ctx, created.ID, s.vendorIDsByCategory[category.name], product); err != nil {
 				return err
 			}
 		}
 	}
-	return nil
+	return s.createSecondSourceItems(ctx)
 }
 
-func (s *seeder) createProduct(ctx context.Context, categoryID uuid.UUID, product product) error {
-	input := catalog.ProductInput{Name: product.name, Unit: product.unit, CategoryID: &categoryID}
+func (s *seeder) createProduct(ctx context.Context, categoryID, vendorID uuid.UUID, product product) error {
+	input := catalog.ProductInput{Name: product.name, Unit: product.unit, CategoryID: &categoryID, DefaultVendorID: &vendorID}
 	for _, variant := range product.variants {
 		input.Variants = append(input.Variants, catalog.VariantInput{
 			Name: variant.name, SKU: variant.sku, UnitCost: decimal.RequireFromString(variant.unitCost),
@@ -69,7 +69,7 @@ func (s *seeder) createProduct(ctx context.Context, categoryID uuid.UUID, produc
 	for _, variant := range created.Variants {
 		s.trackLevels(variant)
 	}
-	return nil
+	return s.createVendorItems(ctx, *created)
 }
 
 func (s *seeder) buildOpeningStock(variant variant) []catalog.OpeningStock {

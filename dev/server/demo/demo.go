@@ -14,6 +14,8 @@ import (
 	"parwell.app/server/internal/account"
 	"parwell.app/server/internal/authorization"
 	"parwell.app/server/internal/database"
+	"parwell.app/server/internal/mail"
+	"parwell.app/server/internal/model"
 )
 
 const (
@@ -25,6 +27,7 @@ const (
 type seeder struct {
 	db       *database.Database
 	accounts *account.Service
+	outbox   *mail.Outbox
 	// tx is joined by every use case, so setting tx.Now backdates what they write.
 	tx     *database.Transaction
 	random *rand.Rand
@@ -32,6 +35,15 @@ type seeder struct {
 	actorsByEmail     map[string]authorization.Actor
 	locationIDsByName map[string]uuid.UUID
 	levelsByLocation  map[string][]*stockLevel
+
+	vendorsByID         map[uuid.UUID]vendor
+	vendorIDsByCategory map[string]uuid.UUID
+	// vendorItemsBySKU holds each variant's price at its default vendor.
+	vendorItemsBySKU map[string]*model.VendorItem
+
+	// dayIndex is the workday being simulated, and stepsByDay holds what happens at the start of each.
+	dayIndex   int
+	stepsByDay map[int][]func() error
 }
 
 // Seed creates the demo organization unless it exists, and writes the logins to output.
@@ -46,10 +58,14 @@ func Seed(ctx context.Context, app *application.Application, output io.Writer) e
 			return err
 		}
 		s := &seeder{
-			db: app.Database, accounts: app.Accounts, tx: tx, random: rand.New(rand.NewPCG(randomSeed, 0)),
-			actorsByEmail:     map[string]authorization.Actor{},
-			locationIDsByName: map[string]uuid.UUID{},
-			levelsByLocation:  map[string][]*stockLevel{},
+			db: app.Database, accounts: app.Accounts, outbox: app.Mail, tx: tx, random: rand.New(rand.NewPCG(randomSeed, 0)),
+			actorsByEmail:       map[string]authorization.Actor{},
+			locationIDsByName:   map[string]uuid.UUID{},
+			levelsByLocation:    map[string][]*stockLevel{},
+			vendorsByID:         map[uuid.UUID]vendor{},
+			vendorIDsByCategory: map[string]uuid.UUID{},
+			vendorItemsBySKU:    map[string]*model.VendorItem{},
+			stepsByDay:          map[int][]func() error{},
 		}
 		return s.seedOrganization(database.WithTransaction(ctx, tx))
 	})
@@ -61,11 +77,12 @@ func Seed(ctx context.Context, app *application.Application, output io.Writer) e
 }
 
 func (s *seeder) seedOrganization(ctx context.Context) error {
-	now := s.tx.Now
-	workdays, err := listWorkdays(now)
+	zone, err := time.LoadLocation(timeZone)
 	if err != nil {
-		return err
+		return fmt.Errorf("load time zone %s: %w", timeZone, err)
 	}
+	now := s.tx.Now.In(zone)
+	workdays := listWorkdays(subtractOfficeTime(now, recentActivityDuration))
 	// Users sign up before the clock goes back, since a backdated session would already have expired.
 	tokensByEmail, err := s.signUpUsers(ctx)
 	if err != nil {
@@ -75,12 +92,16 @@ func (s *seeder) seedOrganization(ctx context.Context) error {
 	if err := s.createOrganization(ctx, tokensByEmail); err != nil {
 		return err
 	}
+	if err := s.createVendors(ctx); err != nil {
+		return err
+	}
 	if err := s.createCatalog(ctx); err != nil {
 		return err
 	}
-	for index, workday := range workdays[1:] {
-		if err := s.simulateWorkday(ctx, workday, index); err != nil {
-			return err
+	s.scheduleScriptedSteps(ctx)
+	for s.dayIndex = 1; s.dayIndex < workdayCount; s.dayIndex++ {
+		if err := s.simulateWorkday(ctx, workdays[s.dayIndex]); err != nil {
+			return fmt.Errorf("simulate workday %d: %w", s.dayIndex, err)
 		}
 	}
 	return s.recordRecentActivity(ctx, now)

@@ -2,7 +2,6 @@ package demo
 
 import (
 	"context"
-	"fmt"
 	"slices"
 	"time"
 
@@ -12,7 +11,6 @@ import (
 const (
 	workdayCount    = 86
 	workdaysPerWeek = 5
-	openingTime     = 8 * time.Hour
 	useDuration     = 8 * time.Hour
 	// lossInterval is the mean number of workdays between losses at one clinic.
 	lossInterval = 12
@@ -32,28 +30,19 @@ var losses = []loss{
 	{model.ReasonExpired, "Found during the shelf check", []string{"ANE-MEP-3", "RES-CMP-B1", "RES-BND", "HYG-VAR-CAR", "IMP-PVS-LT"}},
 }
 
-// listWorkdays returns the start of the last workdayCount weekdays that ended before the recent activity, oldest first.
-func listWorkdays(now time.Time) ([]time.Time, error) {
-	zone, err := time.LoadLocation(timeZone)
-	if err != nil {
-		return nil, fmt.Errorf("load time zone %s: %w", timeZone, err)
-	}
-	year, month, dayOfMonth := now.Add(-recentActivityDuration).In(zone).Date()
-	day := time.Date(year, month, dayOfMonth, 0, 0, 0, 0, zone)
-	var workdays []time.Time
-	for len(workdays) < workdayCount {
-		day = day.AddDate(0, 0, -1)
-		if day.Weekday() != time.Saturday && day.Weekday() != time.Sunday {
-			workdays = append(workdays, day)
-		}
-	}
-	slices.Reverse(workdays)
-	return workdays, nil
+// scheduleStep runs step at the start of the workday that is delay workdays after the current one.
+func (s *seeder) scheduleStep(delay int, step func() error) {
+	s.stepsByDay[s.dayIndex+delay] = append(s.stepsByDay[s.dayIndex+delay], step)
 }
 
-func (s *seeder) simulateWorkday(ctx context.Context, workday time.Time, dayIndex int) error {
+func (s *seeder) simulateWorkday(ctx context.Context, workday time.Time) error {
 	s.setClock(workday.Add(openingTime))
-	if dayIndex%workdaysPerWeek == workdaysPerWeek-2 {
+	for _, step := range s.stepsByDay[s.dayIndex] {
+		if err := step(); err != nil {
+			return err
+		}
+	}
+	if s.dayIndex%workdaysPerWeek == workdaysPerWeek-usualLeadDays {
 		if err := s.restockLocations(ctx); err != nil {
 			return err
 		}
@@ -67,7 +56,7 @@ func (s *seeder) simulateWorkday(ctx context.Context, workday time.Time, dayInde
 				return err
 			}
 		}
-		if dayIndex%countInterval == countInterval-1 {
+		if s.dayIndex%countInterval == 0 {
 			if err := s.recordCount(ctx, clinic); err != nil {
 				return err
 			}

@@ -3,11 +3,14 @@ package demo
 import (
 	"context"
 	"fmt"
+	"maps"
+	"slices"
 	"time"
 
 	"parwell.app/server/internal/model"
 )
 
+// recentActivityDuration, like every age within it, counts office hours only.
 const recentActivityDuration = 4 * time.Hour
 
 // recentRemoval is a scripted removal that leaves a level at onHandAfter.
@@ -33,16 +36,31 @@ var recentRemovals = []recentRemoval{
 	{8 * time.Minute, staffEmail, downtown, "GLV-NIT-M", 7, model.ReasonUsed, ""},
 }
 
+// recordRecentActivity runs the recent removals, orders and transfers in chronological order.
 func (s *seeder) recordRecentActivity(ctx context.Context, now time.Time) error {
+	stepsByAge := map[time.Duration]func() error{}
 	for _, removal := range recentRemovals {
-		level, ok := s.findLevel(removal.locationName, removal.sku)
-		if !ok || level.OnHand <= removal.onHandAfter {
-			return fmt.Errorf("%s must have more than %d of %s before the recent activity", removal.locationName, removal.onHandAfter, removal.sku)
-		}
-		s.setClock(now.Add(-removal.age))
-		if err := s.adjustLevel(ctx, removal.email, level, removal.onHandAfter-level.OnHand, removal.reason, removal.note); err != nil {
+		stepsByAge[removal.age] = func() error { return s.recordRemoval(ctx, removal) }
+	}
+	for age, plan := range recentOrders {
+		stepsByAge[age] = func() error { return s.runOrderPlan(ctx, plan) }
+	}
+	for age, plan := range recentTransfers {
+		stepsByAge[age] = func() error { return s.runTransferPlan(ctx, plan) }
+	}
+	for _, age := range slices.Backward(slices.Sorted(maps.Keys(stepsByAge))) {
+		s.setClock(subtractOfficeTime(now, age))
+		if err := stepsByAge[age](); err != nil {
 			return err
 		}
 	}
 	return nil
+}
+
+func (s *seeder) recordRemoval(ctx context.Context, removal recentRemoval) error {
+	level, ok := s.findLevel(removal.locationName, removal.sku)
+	if !ok || level.OnHand <= removal.onHandAfter {
+		return fmt.Errorf("%s must have more than %d of %s before the recent activity", removal.locationName, removal.onHandAfter, removal.sku)
+	}
+	return s.adjustLevel(ctx, removal.email, level, removal.onHandAfter-level.OnHand, removal.reason, removal.note)
 }

@@ -4,13 +4,15 @@ import (
 	"context"
 	"fmt"
 
+	"github.com/google/uuid"
 	"github.com/samber/lo"
 
+	"parwell.app/server/internal/database"
 	"parwell.app/server/internal/model"
 	"parwell.app/server/internal/stock"
 )
 
-// stockLevel is the seeder's copy of a stored level. adjustLevel keeps it current.
+// stockLevel is the seeder's copy of a stored level. adjustLevel and reloadLevels keep it current.
 type stockLevel struct {
 	model.StockLevel
 	sku string
@@ -25,6 +27,19 @@ func (s *seeder) adjustLevel(ctx context.Context, email string, level *stockLeve
 	}
 	level.StockLevel = adjustment.Level.StockLevel
 	return nil
+}
+
+// reloadLevels follows a document's movements of the variants of lines at a location.
+func (s *seeder) reloadLevels(locationName string, lines []plannedLine) error {
+	variantIDs := lo.Map(lines, func(line plannedLine, _ int) uuid.UUID { return s.vendorItemsBySKU[line.sku].VariantID })
+	rows, err := database.FindAll[model.StockLevel](s.tx.
+		Where("location_id = ? AND variant_id = ANY(?)", s.locationIDsByName[locationName], model.UUIDArray(variantIDs)))
+	for _, level := range s.levelsByLocation[locationName] {
+		if row, ok := lo.Find(rows, func(row model.StockLevel) bool { return row.VariantID == level.VariantID }); ok {
+			level.StockLevel = row
+		}
+	}
+	return err
 }
 
 func (s *seeder) findLevel(locationName, sku string) (*stockLevel, bool) {
