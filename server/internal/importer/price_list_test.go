@@ -122,7 +122,7 @@ func TestPriceChangeIsLoggedWithBothPrices(t *testing.T) {
 	fixture.importFile(priceHeader + "Acme,GLV,A-1,10,150\n")
 
 	entry := fixture.GetLatestActivityEntry(model.EntityVendor)
-	assert.Equal(t, "Gloves", entry.Note)
+	assert.Equal(t, "Gloves", entry.After["itemName"])
 	assert.Equal(t, "145.00", entry.Before["packPrice"])
 	assert.Equal(t, "150.00", entry.After["packPrice"])
 }

@@ -29,27 +29,15 @@ func formatEntries(entries []vendors.CatalogEntry) []string {
 // sendOrder returns a sent order for one pack of the gloves.
 func (f vendorFixture) sendOrder(vendorID uuid.UUID, pack model.Pack) *purchasing.Order {
 	f.T.Helper()
-	order, err := purchasing.CreateOrder(f.Ctx, f.DB, f.Owner.Actor, purchasing.OrderInput{
-		VendorID: vendorID, LocationID: f.LocationID, Lines: []purchasing.LineInput{{VariantID: f.variantID, QtyOrdered: pack.PackSize, Pack: &pack}},
+	return f.CreateOrderInStatus(f.Owner, model.OrderSent, purchasing.OrderInput{
+		VendorID: vendorID, Lines: []purchasing.LineInput{{VariantID: f.variantID, QtyOrdered: pack.PackSize, Pack: &pack}},
 	})
-	require.NoError(f.T, err)
-	target := purchasing.Target{OrderID: order.ID}
-	_, err = purchasing.SubmitOrder(f.Ctx, f.DB, f.Owner.Actor, target)
-	require.NoError(f.T, err)
-	_, err = purchasing.ApproveOrder(f.Ctx, f.DB, f.Owner.Actor, target)
-	require.NoError(f.T, err)
-	order, err = purchasing.SendOrder(f.Ctx, f.DB, f.Owner.Actor, target, purchasing.SendInput{})
-	require.NoError(f.T, err)
-	return order
 }
 
 func (f vendorFixture) receiveOrder(order *purchasing.Order) {
 	f.T.Helper()
 	f.Clock.Advance(time.Minute)
-	_, err := purchasing.ReceiveOrder(f.Ctx, f.DB, f.Owner.Actor, purchasing.Target{OrderID: order.ID}, purchasing.ReceiveInput{
-		Lines: []purchasing.ReceiveLineInput{{LineID: order.Lines[0].ID, Quantity: order.Lines[0].QtyOrdered}},
-	})
-	require.NoError(f.T, err)
+	f.MustReceiveDelivery(order, order.Lines[0].QtyOrdered)
 }
 
 func TestCatalogListsPacksAndDefaultVendorProducts(t *testing.T) {

@@ -62,8 +62,9 @@ func DeleteItem(ctx context.Context, db *database.Database, actor authorization.
 		if err := tx.Delete(item).Error; err != nil {
 			return fmt.Errorf("delete vendor item %s: %w", itemID, err)
 		}
-		entry := change.newEntry(actionItemRemoved)
+		entry := newEntry(*change.Vendor, actionItemRemoved)
 		entry.Before = describeItem(*item)
+		entry.Before[itemNameField] = change.Variant.FormatItemName()
 		return activity.AppendEntry(tx, actor, entry)
 	})
 }

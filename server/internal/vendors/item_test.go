@@ -40,7 +40,7 @@ func TestUpdateItemLogsBothPrices(t *testing.T) {
 	require.NoError(t, err)
 	entry := fixture.GetLatestActivityEntry(model.EntityVendor)
 	assert.Equal(t, model.Fields{"packPrice": "145.00"}, entry.Before)
-	assert.Equal(t, model.Fields{"packPrice": "150.00"}, entry.After)
+	assert.Equal(t, model.Fields{"itemName": "Gloves", "packPrice": "150.00"}, entry.After)
 }
 
 func TestUpdateItemRefusesOtherVariant(t *testing.T) {

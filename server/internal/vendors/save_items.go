@@ -20,6 +20,9 @@ const (
 	actionItemRemoved = "item_removed"
 )
 
+// itemNameField names the variant in such an entry, whose entity is the vendor.
+const itemNameField = "itemName"
+
 // ItemChange is a vendor item as it is to be stored, with the rows that it refers to. Stored is nil for a new item.
 type ItemChange struct {
 	Vendor  *model.Vendor
@@ -42,12 +45,13 @@ func SaveItems(tx *database.Transaction, actor authorization.Actor, changes []It
 		if change.IsUnchanged() {
 			continue
 		}
-		entry := change.newEntry(actionItemAdded)
+		entry := newEntry(*change.Vendor, actionItemAdded)
 		entry.After, entry.IsDetail = describeItem(change.Item), isDetail
 		if change.Stored != nil {
 			entry.Action = actionItemUpdated
 			entry.Before, entry.After = activity.DiffFields(describeItem(*change.Stored), entry.After)
 		}
+		entry.After[itemNameField] = change.Variant.FormatItemName()
 		items, entries = append(items, change.Item), append(entries, entry)
 	}
 	err := database.UpsertAll(tx.DB, items)
@@ -58,12 +62,6 @@ func SaveItems(tx *database.Transaction, actor authorization.Actor, changes []It
 		return err
 	}
 	return activity.AppendEntry(tx, actor, entries...)
-}
-
-func (c ItemChange) newEntry(action string) model.ActivityEntry {
-	entry := newEntry(*c.Vendor, action)
-	entry.Note = c.Variant.FormatItemName()
-	return entry
 }
 
 func describeItem(item model.VendorItem) model.Fields {
