@@ -79,9 +79,7 @@ test('an invitee joins with the mailed code and lands on their home screen', asy
   await page.getByRole('radio', { name: 'Alerts' }).click();
   await getButton(page, 'Send invitation').click();
   const code = await waitForMailedCode(page, credentials.email);
-  await expect(page.getByRole('group', { name: /^Invitation code/ })).toHaveText(
-    code.replaceAll('-', ''),
-  );
+  await expect(page.getByRole('group', { name: /^Invitation code/ })).toHaveText(code);
 
   await signOutLocally(page);
   await getButton(page, 'I have an invitation code').click();

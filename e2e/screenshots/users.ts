@@ -3,7 +3,7 @@ import { createLocation, updateMember } from '@/services/api/generated';
 import { createCredentials, createMember, getDemoAccount, inviteMember } from '../support/accounts';
 import { getButton, getTextbox } from '../support/catalog';
 import { expect, test } from '../support/fixtures';
-import { abortRequests, suspendRequests } from '../support/network';
+import { abortRequests, AFTER_REQUEST_TIMEOUT, suspendRequests } from '../support/network';
 
 test('users', async ({ page, openAs, isPhone, saveScreenshot }) => {
   await openAs(await getDemoAccount('owner'), '/users');
@@ -119,7 +119,14 @@ test('long names', async ({ page, owner, openAs, isPhone, saveScreenshot }) => {
 
   await getButton(page, /Maria/).click();
   await expect(getButton(page, 'Save changes')).toBeVisible();
+  await page.getByRole('checkbox', { name: /^Northwest/ }).scrollIntoViewIfNeeded();
   await saveScreenshot('users-edit-long-names');
+
+  await getButton(page, 'Cancel').click();
+  await getButton(page, /bartholomew/).click();
+  await getButton(page, 'Resend').click();
+  await expect(getButton(page, 'Done')).toBeVisible();
+  await saveScreenshot('users-invitation-long-names');
 });
 
 test('search', async ({ page, owner, openAs, saveScreenshot }) => {
@@ -140,6 +147,9 @@ test('users without data', async ({ page, owner, openAs, saveScreenshot }) => {
   await getButton(page, 'Retry').click();
   await expect(page.getByLabel('Loading')).toBeVisible();
   await saveScreenshot('users-loading');
+
+  await expect(page.getByText('This is taking too long')).toBeVisible(AFTER_REQUEST_TIMEOUT);
+  await saveScreenshot('users-timeout');
 
   await openAs(await createMember(owner), '/users');
   await expect(page.getByText("You don't have access")).toBeVisible();

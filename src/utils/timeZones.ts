@@ -5,9 +5,10 @@ export function formatTimeZone(timeZone: string): string {
   return timeZone.replaceAll('_', ' ');
 }
 
-/** "UTC-06:00", at the current time. */
+/** "CST, UTC-06:00" at the current time, or the offset alone for a zone without an abbreviation. */
 export function formatUtcOffset(timeZone: string, now = Date.now()): string {
-  return moment.tz(now, timeZone).format('[UTC]Z');
+  const time = moment.tz(now, timeZone);
+  return time.format(/^[a-z]/i.test(time.zoneAbbr()) ? 'z, [UTC]Z' : '[UTC]Z');
 }
 
 /** `firstTimeZones`, then the zones that countries use, which leaves out deprecated aliases. */

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, FormSelectField, FormTextField, ListRow } from '@/components/ui';
+import { Button, Card, FormSelectField, FormTextField, IconTile, ListRow } from '@/components/ui';
 import { useDeviceServices } from '@/context/DeviceServicesContext';
 import { useSession } from '@/context/SessionContext';
 import { useCreateOrganization } from '@/hooks/useAccount';
@@ -58,6 +58,7 @@ export function CreateOrganizationPage() {
           title={t('auth.join.open')}
           subtitle={t('auth.join.openHint')}
           accessibilityLabel={t('auth.join.open')}
+          leading={<IconTile icon="key-outline" size={36} />}
           onPress={() => router.push('/join')}
         />
       </Card>

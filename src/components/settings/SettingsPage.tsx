@@ -22,9 +22,9 @@ export function SettingsPage() {
       onRefresh={refreshSession}
     >
       <ProfileCard />
+      <SignOutButton />
       <OrganizationCard />
       <AccountCard />
-      <SignOutButton />
     </ScrollPage>
   );
 }

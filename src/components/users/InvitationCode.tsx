@@ -1,19 +1,22 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Banner, Column, createStylesHook, Text } from '@/components/ui';
+import { Banner, Column, createStylesHook, Text, useLayout } from '@/components/ui';
 import { radius, spacing } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { IssuedInvitation } from '@/services/api/generated';
 
-/** A new code, with each group on a tile so that it is easy to read out. */
+/** A new code, large enough to read out and selectable for copying. */
 export function InvitationCode({ invitation }: { invitation: IssuedInvitation }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatDate } = useFormatters();
-  const groups = invitation.code.split('-');
+  const { isCompact } = useLayout();
   // A screen reader would otherwise try to pronounce each group as a word.
-  const characters = groups.map((group) => [...group].join(' ')).join(', ');
+  const characters = invitation.code
+    .split('-')
+    .map((group) => [...group].join(' '))
+    .join(', ');
 
   return (
     <Column>
@@ -24,15 +27,17 @@ export function InvitationCode({ invitation }: { invitation: IssuedInvitation })
         accessible
         role="group"
         aria-label={t('users.code.spoken', { characters })}
-        style={styles.groups}
+        style={styles.panel}
       >
-        {groups.map((group, index) => (
-          <View key={index} style={styles.group}>
-            <Text variant="figureLarge" color="section" align="center" style={styles.characters}>
-              {group}
-            </Text>
-          </View>
-        ))}
+        <Text
+          selectable
+          variant="figureLarge"
+          color="section"
+          align="center"
+          style={isCompact ? styles.compactCode : styles.code}
+        >
+          {invitation.code}
+        </Text>
       </View>
       <Banner
         tone="warning"
@@ -44,14 +49,12 @@ export function InvitationCode({ invitation }: { invitation: IssuedInvitation })
 }
 
 const useStyles = createStylesHook(({ section }) => ({
-  groups: { gap: spacing.sm, alignItems: 'center' },
-  group: {
-    minWidth: 200,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
+  panel: {
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.xl,
     borderRadius: radius.card,
     backgroundColor: section.tint,
   },
-  // The left padding balances the spacing after the last character.
-  characters: { fontSize: 32, lineHeight: 40, letterSpacing: spacing.sm, paddingLeft: spacing.sm },
+  code: { fontSize: 36, lineHeight: 44, letterSpacing: 2 },
+  compactCode: { fontSize: 28, lineHeight: 36, letterSpacing: 1 },
 }));

@@ -32,7 +32,7 @@ it('shows the code', async () => {
 
   await submitForm();
 
-  expect(await screen.findByLabelText(/^Invitation code/)).toHaveTextContent('7KQ4M9XD2HTB');
+  expect(await screen.findByLabelText(/^Invitation code/)).toHaveTextContent('7KQ4-M9XD-2HTB');
 });
 
 it('shows a refused address beside its field', async () => {

@@ -22,6 +22,7 @@ export function UsersPage() {
   const selection = useTeamSelection();
   const { selectedId } = selection;
   const team = teamQuery.data;
+  const selectedMember = team?.members.find(({ id }) => id === selectedId);
   const isFirstUse = canInvite && team?.members.length === 1 && team.invitations.length === 0;
 
   function getSubtitle({ members, invitations }: Team) {
@@ -33,8 +34,11 @@ export function UsersPage() {
 
   function getDetailTitle() {
     if (team?.invitations.some(({ id }) => id === selectedId)) return t('users.invitation.title');
-    const member = team?.members.find(({ id }) => id === selectedId);
-    return t(member && isEditable(member) ? 'users.member.editTitle' : 'users.member.viewTitle');
+    return t(
+      selectedMember && isEditable(selectedMember)
+        ? 'users.member.editTitle'
+        : 'users.member.viewTitle',
+    );
   }
 
   const firstUseState = isFirstUse && (
@@ -92,7 +96,7 @@ export function UsersPage() {
             />
           )
         }
-        detailHeader={{ title: getDetailTitle() }}
+        detailHeader={{ title: getDetailTitle(), subtitle: selectedMember?.displayName }}
         placeholder={team && (firstUseState || selectionPrompt)}
         onCloseDetail={selection.closeDetail}
       />
