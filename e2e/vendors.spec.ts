@@ -46,7 +46,7 @@ test('a raised price shows its increase over the last delivery', async ({
   owner,
   openAs,
 }) => {
-  const { variantId } = await createSupply(owner);
+  const { id: variantId } = await createSupply(owner);
   const { id: vendorId } = await createSupplier(owner);
   await createCaseItem(owner, vendorId, variantId);
   const order = await createOrder(owner, 'sent', {

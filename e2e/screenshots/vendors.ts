@@ -89,7 +89,7 @@ test('archived vendor', async ({ page, owner, openAs, saveScreenshot }) => {
 
 test('vendor with long names', async ({ page, owner, isPhone, openAs, saveScreenshot }) => {
   const { client } = owner;
-  const { variantId } = await createSupply(owner, {
+  const { id: variantId } = await createSupply(owner, {
     name: 'Self-sealing sterilization pouches with dual process indicators',
     unit: 'box of 200',
   });
@@ -134,7 +134,7 @@ test('vendor with long names', async ({ page, owner, isPhone, openAs, saveScreen
 });
 
 test('price list import', async ({ page, owner, openAs, saveScreenshot }) => {
-  const { variantId } = await createSupply(owner);
+  const { id: variantId } = await createSupply(owner);
   await createSupply(owner, { name: 'Patient bibs', sku: 'BIB-BL', unit: 'each' });
   await createCaseItem(owner, (await createSupplier(owner)).id, variantId);
   await openAs(owner, '/vendors/import');

@@ -1,4 +1,4 @@
-import { act, screen, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import { buildVariantOption } from '@dev/fake-api/orderBuilders';
 import { buildVendor, buildVendorCatalogEntry } from '@dev/fake-api/vendorBuilders';
@@ -76,7 +76,7 @@ it('removes a price after a confirmation', async () => {
 it('disables saving while offline', async () => {
   const { setOnline } = await renderPriceSheet();
 
-  act(() => setOnline(false));
+  await setOnline(false);
 
   expect(await findButton('Save changes')).toBeDisabled();
 });

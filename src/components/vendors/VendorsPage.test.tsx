@@ -61,7 +61,7 @@ describe('a vendor', () => {
 
     await user.press(await screen.findByRole('link', { name: /555-0142/ }));
 
-    expect(device.services.openUrl).toHaveBeenCalledWith('tel:3125550142');
+    expect(device.openUrl).toHaveBeenCalledWith('tel:3125550142');
   });
 
   it('shows its orders', async () => {
