@@ -142,7 +142,8 @@ export function DateRangeChip({ value, onChange }: DateRangeChipProps) {
 
 const styles = StyleSheet.create({
   presets: { paddingHorizontal: 20 },
-  calendar: { height: 420, flexShrink: 1, overflow: 'hidden' },
+  // Holds a month that spans six weeks.
+  calendar: { height: 444, flexShrink: 1, overflow: 'hidden' },
   footer: { paddingHorizontal: 20, paddingVertical: spacing.lg },
   button: { flex: 1 },
 });

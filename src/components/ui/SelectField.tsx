@@ -65,4 +65,4 @@ export function SelectField<Value extends string>({
   );
 }
 
-const styles = StyleSheet.create({ value: { flex: 1, padding: spacing.md } });
+const styles = StyleSheet.create({ value: { flex: 1, margin: spacing.md } });

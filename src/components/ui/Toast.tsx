@@ -75,7 +75,9 @@ const toastConfig: ToastConfig = {
 export function ToastHost() {
   const insets = useSafeAreaInsets();
   const { isCompact } = useLayout();
-  const bottomOffset = insets.bottom + spacing.lg + (isCompact ? sizes.tabBar : 0);
+  // A toast must not cover a page's footer, which holds the next action.
+  const footerHeight = sizes.control + spacing.xl;
+  const bottomOffset = insets.bottom + spacing.lg + footerHeight + (isCompact ? sizes.tabBar : 0);
   return <Toast config={toastConfig} position="bottom" bottomOffset={bottomOffset} />;
 }
 
