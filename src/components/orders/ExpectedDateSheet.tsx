@@ -1,7 +1,7 @@
 import moment from 'moment-timezone';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Calendar } from 'react-native-paper-dates';
 
 import { FilterBar, FilterChip } from '@/components/ui';
@@ -12,6 +12,9 @@ import { getCalendarDate } from '@/utils/date';
 
 const PRESET_DAY_COUNTS = [1, 3, 7, 14];
 const DATE_FORMAT = moment.HTML5_FMT.DATE;
+
+const addDays = (date: string, dayCount: number) =>
+  moment(date).add(dayCount, 'days').format(DATE_FORMAT);
 
 interface ExpectedDateSheetProps {
   /** A calendar date as YYYY-MM-DD. */
@@ -37,7 +40,7 @@ export function ExpectedDateSheet({ value, onSelect, onClose, footer }: Expected
             />
           )}
           {PRESET_DAY_COUNTS.map((count) => {
-            const date = moment(today).add(count, 'days').format(DATE_FORMAT);
+            const date = addDays(today, count);
             return (
               <FilterChip
                 key={count}
@@ -49,7 +52,7 @@ export function ExpectedDateSheet({ value, onSelect, onClose, footer }: Expected
           })}
         </FilterBar>
       </View>
-      <View style={styles.calendar}>
+      <ScrollView style={styles.scroller} contentContainerStyle={styles.calendar}>
         {/* The calendar works with dates at midnight in the device's time zone. */}
         <Calendar
           mode="single"
@@ -58,7 +61,7 @@ export function ExpectedDateSheet({ value, onSelect, onClose, footer }: Expected
           validRange={{ startDate: moment(today).toDate() }}
           onChange={({ date }) => date && onSelect(moment(date).format(DATE_FORMAT))}
         />
-      </View>
+      </ScrollView>
       <View style={styles.footer}>{footer}</View>
     </SheetFrame>
   );
@@ -66,6 +69,8 @@ export function ExpectedDateSheet({ value, onSelect, onClose, footer }: Expected
 
 const styles = StyleSheet.create({
   presets: { paddingHorizontal: 20 },
-  calendar: { height: 400, flexShrink: 1, overflow: 'hidden' },
+  scroller: { flexGrow: 0, flexShrink: 1 },
+  // Holds a month that spans six weeks.
+  calendar: { height: 444, overflow: 'hidden' },
   footer: { paddingHorizontal: 20, paddingBottom: spacing.lg, gap: spacing.sm },
 });

@@ -45,7 +45,11 @@ export function LineListPage<Line extends { id: string }>({
           data={lines}
           keyExtractor={(line) => line.id}
           renderItem={({ item, index }) => (
-            <View style={styles.line}>{renderLine(item, index)}</View>
+            <View
+              style={[styles.line, !linesFooter && index === lines.length - 1 && styles.cardBottom]}
+            >
+              {renderLine(item, index)}
+            </View>
           )}
           ListHeaderComponent={
             <Column>
@@ -55,7 +59,7 @@ export function LineListPage<Line extends { id: string }>({
           }
           ListFooterComponent={
             <Column>
-              <View style={styles.cardBottom}>{linesFooter}</View>
+              <View style={linesFooter ? styles.cardBottom : undefined}>{linesFooter}</View>
               {contentBelow}
             </Column>
           }
@@ -95,7 +99,7 @@ const useStyles = createStylesHook(({ palette }) => {
     line: { ...cardSides, borderTopWidth: 1, borderTopColor: palette.divider },
     cardBottom: {
       ...cardSides,
-      minHeight: radius.card,
+
       borderBottomWidth: 1,
       borderBottomLeftRadius: radius.card,
       borderBottomRightRadius: radius.card,

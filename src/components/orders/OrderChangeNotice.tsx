@@ -2,10 +2,11 @@ import { router } from 'expo-router';
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button, Row } from '@/components/ui';
+import { Banner, Button, Row, useLayout } from '@/components/ui';
 import type { PurchaseOrder } from '@/services/api/generated';
 import { describeLatestChange } from '@/utils/orderChange';
 
+import { footerButtonStyle } from './FormFooter';
 import { getOrderHref } from './orderRoutes';
 
 interface OrderChangeNoticeProps extends PropsWithChildren {
@@ -22,6 +23,7 @@ export function OrderChangeNotice({
   children,
 }: OrderChangeNoticeProps) {
   const { t } = useTranslation();
+  const buttonStyle = useLayout().isCompact && footerButtonStyle;
   const canContinue = newerOrder.allowedActions.includes(step);
   return (
     <>
@@ -37,11 +39,12 @@ export function OrderChangeNotice({
       <Row wrap justify="flex-end">
         {canContinue && children}
         {canContinue ? (
-          <Button label={t('orders.conflict.reload')} onPress={onReload} />
+          <Button label={t('orders.conflict.reload')} onPress={onReload} style={buttonStyle} />
         ) : (
           <Button
             label={t('orders.actions.open')}
             onPress={() => router.dismissTo(getOrderHref(newerOrder.id))}
+            style={buttonStyle}
           />
         )}
       </Row>

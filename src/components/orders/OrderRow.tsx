@@ -9,7 +9,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import type { PurchaseOrderHeader } from '@/services/api/generated';
 
 import { OrderStatusBadges } from './OrderStatusBadges';
-import { isAwaitingGoods } from './orderStatuses';
+import { hasBeenSent, isAwaitingGoods } from './orderStatuses';
 import { OrderTotals } from './OrderTotals';
 
 interface OrderRowProps {
@@ -31,7 +31,8 @@ export function OrderRow({
   action,
 }: OrderRowProps) {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { formatDate, formatMoney } = useFormatters();
+  const hasInlineTotal = !isWide && !hasBeenSent(order.status);
   const details = [
     order.locationName,
     t('orders.itemCount', { count: order.lineCount }),
@@ -44,17 +45,28 @@ export function OrderRow({
     <>
       <Column gap="xs" style={isWide && styles.fill}>
         <Row wrap justify={isWide ? 'flex-start' : 'space-between'}>
-          <Text variant="bodyStrong" isTabular>
-            {order.refNo}
-          </Text>
+          <Text variant="bodyStrong">{order.refNo}</Text>
           <OrderStatusBadges order={order} />
         </Row>
-        {showsVendor && <Text numberOfLines={2}>{order.vendorName}</Text>}
+        <Row wrap justify="space-between">
+          {showsVendor && (
+            <Text numberOfLines={2} style={styles.vendor}>
+              {order.vendorName}
+            </Text>
+          )}
+          {hasInlineTotal && (
+            <Text variant="bodyStrong" isTabular>
+              {formatMoney(order.total)}
+            </Text>
+          )}
+        </Row>
         <Text variant="secondary">{details.join(' · ')}</Text>
       </Column>
-      <View style={isWide && styles.wideAmounts}>
-        <OrderAmounts order={order} />
-      </View>
+      {!hasInlineTotal && (
+        <View style={isWide && styles.wideAmounts}>
+          <OrderAmounts order={order} />
+        </View>
+      )}
     </>
   );
   const contentStyle = [styles.content, isWide && styles.wideContent];
@@ -88,6 +100,7 @@ function OrderAmounts({ order }: { order: PurchaseOrderHeader }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  vendor: { flexShrink: 1 },
   content: { padding: spacing.lg, gap: spacing.md },
   action: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
   wideRow: { flexDirection: 'row', alignItems: 'center' },

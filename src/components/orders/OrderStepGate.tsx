@@ -37,12 +37,14 @@ export function OrderStepGate({ step, children }: OrderStepGateProps) {
   const isAllowed = useIsAllowed(operationIds[step]);
   const query = useOrder(id);
   const [heldOrder, setHeldOrder] = useState<PurchaseOrder>();
+  const isFormOpen = heldOrder?.id === id;
   // A cached copy that is being refreshed would fill the form with outdated quantities.
-  const latestOrder = query.isFetching && !query.isFetchedAfterMount ? undefined : query.data;
+  const isAwaitingRefresh = !isFormOpen && query.isFetching && !query.isFetchedAfterMount;
+  const latestOrder = isAwaitingRefresh ? undefined : query.data;
 
-  if (heldOrder?.id !== id && latestOrder?.allowedActions.includes(step)) setHeldOrder(latestOrder);
+  if (!isFormOpen && latestOrder?.allowedActions.includes(step)) setHeldOrder(latestOrder);
 
-  if (latestOrder && heldOrder?.id === id) {
+  if (isFormOpen && latestOrder) {
     const isCurrent = latestOrder.version === heldOrder.version;
     return children({
       order: isCurrent ? latestOrder : heldOrder,

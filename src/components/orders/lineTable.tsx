@@ -67,8 +67,8 @@ export function LinesHeader({ lineCount, headings, action }: LinesHeaderProps) {
 
   if (!useHasTableLayout()) {
     return (
-      <Row wrap justify="space-between" style={styles.title}>
-        <Text variant="cardTitle" role="heading">
+      <Row justify="space-between" style={styles.title}>
+        <Text variant="cardTitle" role="heading" style={styles.fill}>
           {title}
         </Text>
         {action}

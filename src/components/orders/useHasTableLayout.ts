@@ -2,12 +2,13 @@ import { useWindowDimensions } from 'react-native';
 
 import { useLayout } from '@/components/ui';
 
-const MIN_WIDTH_BESIDE_RAIL = 800;
-const MIN_WIDTH_BESIDE_SIDEBAR = 1000;
+const RAIL_WIDTH = 88;
+const SIDEBAR_WIDTH = 244;
+const LINE_TABLE_WIDTH = 830;
 
-/** True when the page has room for columns. Otherwise each row stacks its parts. */
-export function useHasTableLayout(): boolean {
+/** True when the page is at least `minPageWidth` wide. Otherwise each row stacks its columns. */
+export function useHasTableLayout(minPageWidth = LINE_TABLE_WIDTH): boolean {
   const { width } = useWindowDimensions();
   const { isExpanded, hasLargeText } = useLayout();
-  return !hasLargeText && width >= (isExpanded ? MIN_WIDTH_BESIDE_SIDEBAR : MIN_WIDTH_BESIDE_RAIL);
+  return !hasLargeText && width - (isExpanded ? SIDEBAR_WIDTH : RAIL_WIDTH) >= minPageWidth;
 }

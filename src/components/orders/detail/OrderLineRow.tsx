@@ -32,16 +32,19 @@ export function OrderLineRow({ line, status }: { line: OrderLine; status: OrderS
   const name = formatLineName(line);
   // A shortfall is only a variance once nothing more will arrive.
   const hasVariance = line.variance > 0 || (line.variance < 0 && status === 'reconciled');
+  const price = formatPackPrice(line, line.unit);
   const pricing = [
     line.packSize > 1 && formatConversion(line.qtyOrdered, line.packSize, line.unit),
-    formatPackPrice(line, line.unit),
-  ];
+    isTable && price,
+  ].filter(Boolean);
 
   const title = (
     <LineTitle name={name} sku={line.sku} vendorItemNumber={line.vendorItemNumber}>
-      <Text variant="secondary" color="muted">
-        {pricing.filter(Boolean).join(' · ')}
-      </Text>
+      {pricing.length > 0 && (
+        <Text variant="secondary" color="muted">
+          {pricing.join(' · ')}
+        </Text>
+      )}
       {line.lastPrice && line.priceIncreasePercent && (
         <LastPriceNote
           lastPrice={line.lastPrice}
@@ -72,8 +75,9 @@ export function OrderLineRow({ line, status }: { line: OrderLine; status: OrderS
   if (!isTable) {
     return (
       <LineFrame name={name} isHighlighted={hasVariance}>
-        <Row align="flex-start">
-          {title}
+        <Row>{title}</Row>
+        <Row wrap justify="space-between">
+          <Text color="muted">{price}</Text>
           {total}
         </Row>
         <LineQuantities line={line} />

@@ -34,7 +34,11 @@ export function OrderPage() {
     <LineListPage
       key={order.id}
       title={order.refNo}
-      subtitle={t('orders.route', { from: order.vendorName, to: order.locationName })}
+      subtitle={
+        isCompact
+          ? order.vendorName
+          : t('orders.route', { from: order.vendorName, to: order.locationName })
+      }
       onBack={goToList}
       actions={<PdfButton orderId={order.id} />}
       onRefresh={query.refetch}

@@ -44,13 +44,8 @@ export function OrderSummaryCard({ order }: { order: PurchaseOrder }) {
           label={t('orders.fields.expectedDate')}
           value={expectedDate ? formatDate(expectedDate) : t('orders.dates.none')}
         />
-        <Fact
-          label={t('orders.detail.createdBy')}
-          value={t('orders.row.created', {
-            name: order.createdByName,
-            date: formatDate(order.createdAt),
-          })}
-        />
+        {isCompact && <Fact label={t('orders.fields.location')} value={order.locationName} />}
+        <Fact label={t('orders.detail.createdBy')} value={order.createdByName} />
         {hasBeenSent(order.status) && (
           <Fact label={t('orders.detail.owed')} value={formatMoney(order.receivedTotal)} />
         )}

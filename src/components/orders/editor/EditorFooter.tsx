@@ -15,6 +15,8 @@ import { calculateLineValue, sumAmounts } from '../packPricing';
 import { buildDraftValues, type OrderFormReturn } from './orderForm';
 import { useSaveDraft, type SaveIntent } from './useSaveDraft';
 
+const saveIntents: SaveIntent[] = ['draft', 'submit'];
+
 interface EditorFooterProps {
   form: OrderFormReturn;
   snapshot: OrderSnapshot | undefined;
@@ -60,10 +62,11 @@ export function EditorFooter({ form, snapshot, allowLeaving }: EditorFooterProps
   );
   const invalidLine = lines.find((_line, index) => errors.lines?.[index]);
 
-  const renderButton = (intent: SaveIntent, label: string) => (
+  const renderButton = (intent: SaveIntent) => (
     <Button
+      key={intent}
       variant={intent === 'submit' ? 'primary' : 'secondary'}
-      label={label}
+      label={t(intent === 'submit' ? 'orders.actions.submit' : 'orders.editor.saveDraft')}
       isLoading={isSaving && lastIntent === intent}
       disabled={!isOnline || (isSaving && lastIntent !== intent)}
       onPress={() => {
@@ -91,8 +94,7 @@ export function EditorFooter({ form, snapshot, allowLeaving }: EditorFooterProps
         submitError={omitConflict(submitError)}
         onRetry={() => saveOrder(lastIntent)}
       >
-        {renderButton('draft', t('orders.editor.saveDraft'))}
-        {renderButton('submit', t('orders.actions.submit'))}
+        {saveIntents.map(renderButton)}
       </FormFooter>
     </>
   );

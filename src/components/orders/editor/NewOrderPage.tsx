@@ -31,7 +31,6 @@ export function NewOrderPage() {
   }
   return (
     <OrderEditor
-      key={vendorId}
       defaultValues={{
         vendorId: vendorId ?? getOnlyId(vendors) ?? '',
         locationId: locationId ?? getOnlyId(locations) ?? '',

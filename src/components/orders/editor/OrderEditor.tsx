@@ -1,14 +1,15 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useFieldArray, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { VariantPickerSheet } from '@/components/documents/VariantPickerSheet';
-import { Card, FormTextField, goBack, useUnsavedChangesGuard } from '@/components/ui';
+import { Button, Card, FormTextField, goBack, useUnsavedChangesGuard } from '@/components/ui';
 import type { PurchaseOrderInput } from '@/services/api/generated';
 
 import { LineListPage } from '../LineListPage';
 import type { OrderSnapshot } from '../OrderStepGate';
+import { useHasTableLayout } from '../useHasTableLayout';
 
 import { AddItemsRow } from './AddItemsRow';
 import { EditorFooter } from './EditorFooter';
@@ -36,7 +37,14 @@ export function OrderEditor({ snapshot, defaultValues }: OrderEditorProps) {
   const { discardDialog, allowLeaving } = useUnsavedChangesGuard(form.formState.isDirty);
   const [isPicking, setIsPicking] = useState(false);
   const [packLineIndex, setPackLineIndex] = useState<number>();
+  const isTable = useHasTableLayout();
   const draft = snapshot?.order;
+
+  // A link from another vendor's page reuses the open editor, and must not discard its input.
+  const resetUntouchedForm = useEffectEvent(() => {
+    if (!form.formState.isDirty && vendorId !== defaultValues.vendorId) form.reset(defaultValues);
+  });
+  useEffect(() => resetUntouchedForm(), [defaultValues.vendorId]);
 
   async function openPicker() {
     // The vendor decides which packs and prices the picker offers.
@@ -51,6 +59,17 @@ export function OrderEditor({ snapshot, defaultValues }: OrderEditorProps) {
         }
         subtitle={t('orders.editor.subtitle')}
         onBack={() => goBack('/orders')}
+        actions={
+          isTable &&
+          fields.length > 0 && (
+            <Button
+              variant="headerTonal"
+              icon="add"
+              label={t('orders.editor.addItems')}
+              onPress={openPicker}
+            />
+          )
+        }
         contentAbove={<OrderFields form={form} draft={draft} />}
         lines={fields}
         linesHeader={<EditorLinesHeader lineCount={fields.length} onAdd={openPicker} />}

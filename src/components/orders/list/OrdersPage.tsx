@@ -27,10 +27,12 @@ import { OrderFilterBar } from './OrderFilterBar';
 import { OrdersEmptyState } from './OrdersEmptyState';
 import { useOrderFilters } from './useOrderFilters';
 
+const WIDE_ROW_PAGE_WIDTH = 730;
+
 export function OrdersPage() {
   const { t } = useTranslation();
   const { isCompact } = useLayout();
-  const isTable = useHasTableLayout();
+  const isTable = useHasTableLayout(WIDE_ROW_PAGE_WIDTH);
   const filters = useOrderFilters();
   const list = useOrderList(filters.values);
   const { data: summary } = useOrderSummary(filters.values.locationId);

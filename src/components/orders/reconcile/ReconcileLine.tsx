@@ -59,7 +59,11 @@ export const ReconcileLine = memo(function ReconcileLine({
   const { formatNumber, formatQuantity, formatUnitCost } = useFormatters();
   const { formatConversion } = usePackText();
   const isTable = useHasTableLayout();
-  const qtyReceived = useController({ control, name: `lines.${index}.qtyReceived` }).field;
+  const qtyReceived = useController({
+    control,
+    name: `lines.${index}.qtyReceived`,
+    rules: { deps: `lines.${index}.flagNote` },
+  }).field;
   const flagged = useController({ control, name: `lines.${index}.flagged` }).field;
 
   const name = formatLineName(line);
@@ -121,17 +125,17 @@ export const ReconcileLine = memo(function ReconcileLine({
             {title}
             {flagButton}
           </Row>
-          <Row wrap justify="space-between" align="flex-end">
-            <Column gap="xs">
-              <Text variant="secondary" color="muted">
-                {t('orders.reconcile.receivedOutOf', {
-                  quantity: formatQuantity(line.qtyOrdered, line.unit),
-                })}
-              </Text>
+          <Column gap="xs">
+            <Text variant="secondary" color="muted">
+              {t('orders.reconcile.receivedOutOf', {
+                quantity: formatQuantity(line.qtyOrdered, line.unit),
+              })}
+            </Text>
+            <Row wrap justify="space-between">
               {stepper}
-            </Column>
-            <VarianceBadge variance={variance} />
-          </Row>
+              <VarianceBadge variance={variance} />
+            </Row>
+          </Column>
         </>
       )}
       {(flagged.value || isCorrected) && (
