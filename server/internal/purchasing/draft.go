@@ -61,7 +61,7 @@ func UpdateOrder(ctx context.Context, db *database.Database, actor authorization
 
 // insertDraft stores a new draft. copiedFrom, when not nil, is the order that its lines come from.
 func insertDraft(tx *database.Transaction, actor authorization.Actor, input OrderInput, copiedFrom *model.PurchaseOrder) (*model.PurchaseOrder, error) {
-	if err := validateParties(tx, actor, input, uuid.Nil); err != nil {
+	if err := validateParties(tx, actor, input, lo.FromPtr(copiedFrom).VendorID); err != nil {
 		return nil, err
 	}
 	rows, err := buildLines(tx, actor, input.Lines, nil)
@@ -118,7 +118,7 @@ func (s *step) replaceDraft(input OrderInput) error {
 	return err
 }
 
-// validateParties checks the vendor and the destination. A draft may keep its vendor after that is archived.
+// validateParties checks the vendor and the destination. A draft or a copy may keep a vendor that is archived.
 func validateParties(tx *database.Transaction, actor authorization.Actor, input OrderInput, keptVendorID uuid.UUID) error {
 	if _, err := location.HoldActive(tx, actor, input.LocationID, "locationId"); err != nil {
 		return err
