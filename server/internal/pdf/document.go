@@ -70,7 +70,6 @@ func NewDocument(options Options) *Document {
 	file.SetMargins(margin, margin, margin)
 	file.SetCellMargin(0)
 	file.SetAutoPageBreak(false, 0)
-	file.SetDrawColor(0xE5, 0xE7, 0xEB)
 	file.AddPage()
 	return &Document{file: file}
 }
@@ -123,12 +122,23 @@ func (d *Document) applyStyle(style Style) {
 	d.file.SetTextColor(style.color[0], style.color[1], style.color[2])
 }
 
-// cleanText composes accents and puts the text on one line. fpdf encodes only the Basic Multilingual Plane.
+// cleanText composes accents, drops invisible characters and puts the text on one line.
 func cleanText(text string) string {
 	return strings.Map(func(character rune) rune {
-		if character >= unicode.ReplacementChar || unicode.IsControl(character) {
+		switch {
+		case unicode.In(character, unicode.Cf, unicode.Variation_Selector):
+			return -1
+		case isPrintable(character):
+			return character
+		default:
 			return '?'
 		}
-		return character
 	}, norm.NFC.String(strings.Join(strings.Fields(text), " ")))
+}
+
+// isPrintable is limited to the font's scripts, because fpdf wraps a missing glyph as if it had no width,
+// and to the Basic Multilingual Plane, which is all that fpdf encodes.
+func isPrintable(character rune) bool {
+	return character < unicode.ReplacementChar && !unicode.IsControl(character) &&
+		unicode.In(character, unicode.Latin, unicode.Greek, unicode.Cyrillic, unicode.Common, unicode.Inherited)
 }

@@ -1,8 +1,14 @@
 package pdf
 
 const (
-	columnGap  = 12.0
+	columnGap  = 10.0
 	rowPadding = 6.0
+)
+
+// The gray levels of the rules under a table's header and under its rows.
+const (
+	headerRuleGray = 0x55
+	rowRuleGray    = 0xE0
 )
 
 // Paragraph is text in one style. An empty one takes no space.
@@ -32,16 +38,18 @@ func (d *Document) WriteTable(columns []Column, rows [][]Cell) {
 	for index, column := range columns {
 		header[index] = Cell{{StyleLabel, column.Header}}
 	}
-	writeRuledRow := func(cells []Cell) {
-		d.writeCells(columns, cells, rowPadding)
-		d.file.Line(margin, d.file.GetY(), margin+d.getContentWidth(), d.file.GetY())
-	}
-	writeRuledRow(header)
-	d.writeTableHeader = func() { writeRuledRow(header) }
+	d.writeRuledRow(columns, header, headerRuleGray)
+	d.writeTableHeader = func() { d.writeRuledRow(columns, header, headerRuleGray) }
 	for _, row := range rows {
-		writeRuledRow(row)
+		d.writeRuledRow(columns, row, rowRuleGray)
 	}
 	d.writeTableHeader = nil
+}
+
+func (d *Document) writeRuledRow(columns []Column, cells []Cell, ruleGray int) {
+	d.writeCells(columns, cells, rowPadding)
+	d.file.SetDrawColor(ruleGray, ruleGray, ruleGray)
+	d.file.Line(margin, d.file.GetY(), margin+d.getContentWidth(), d.file.GetY())
 }
 
 func (d *Document) writeCells(columns []Column, cells []Cell, padding float64) {

@@ -5,6 +5,7 @@ import (
 	"errors"
 	"fmt"
 	"slices"
+	"strconv"
 	"strings"
 	"time"
 
@@ -23,7 +24,9 @@ import (
 
 const (
 	printedDateLayout = "January 2, 2006"
-	sectionSpacing    = 20
+	sectionSpacing    = 16
+	// maxLineBreakCount keeps a text of many short lines from outgrowing the page. Further lines run on.
+	maxLineBreakCount = 10
 )
 
 var (
@@ -39,12 +42,17 @@ var (
 	}
 
 	titleColumns = []pdf.Column{{Share: 0.6}, {Share: 0.4, IsRightAligned: true}}
-	partyColumns = []pdf.Column{{Share: 0.35}, {Share: 0.35}, {Share: 0.3}}
-	lineColumns  = []pdf.Column{
-		{Header: "Item", Share: 0.42},
-		{Header: "Quantity", Share: 0.2, IsRightAligned: true},
-		{Header: "Price", Share: 0.18, IsRightAligned: true},
-		{Header: "Amount", Share: 0.2, IsRightAligned: true},
+	partyColumns = []pdf.Column{{Share: 0.5}, {Share: 0.5}}
+	// The last of dateColumns starts where the last of partyColumns does.
+	dateColumns = []pdf.Column{{Share: 0.245}, {Share: 0.245}, {Share: 0.51}}
+	noteColumns = []pdf.Column{{Share: 1}}
+	lineColumns = []pdf.Column{
+		{Header: "#", Share: 0.045},
+		{Header: "Item", Share: 0.385},
+		{Header: "Quantity", Share: 0.1, IsRightAligned: true},
+		{Header: "Unit", Share: 0.15},
+		{Header: "Price", Share: 0.15, IsRightAligned: true},
+		{Header: "Amount", Share: 0.17, IsRightAligned: true},
 	}
 )
 
@@ -110,19 +118,26 @@ func (p *printedOrder) renderPDF() (*File, error) {
 			{Style: pdf.StyleStrong, Text: statusWarnings[p.order.Status]},
 		})
 	document.AddSpace(sectionSpacing)
-	document.WriteRow(partyColumns, p.describeVendor(), p.describeDestination(), p.describeDates())
+	document.WriteRow(partyColumns, p.describeVendor(), buildBlock("Ship to", p.destination.Name, splitLines(p.destination.Address)...))
+	document.AddSpace(sectionSpacing)
+	document.WriteRow(dateColumns,
+		buildDateBlock("Order date", &p.orderDate), buildDateBlock("Needed by", p.order.ExpectedDate),
+		buildBlock("Contact", "", p.creator.DisplayName, p.creator.Email))
 	document.AddSpace(sectionSpacing)
 
 	rows := make([][]pdf.Cell, len(p.lines))
 	for index, line := range p.lines {
-		rows[index] = describeLine(currency, line)
+		rows[index] = describeLine(currency, index+1, line)
 	}
 	document.WriteTable(lineColumns, rows)
 	document.AddSpace(sectionSpacing / 2)
-	document.WriteRow(titleColumns, buildBlock("Notes", "", p.order.Note), pdf.Cell{
+	document.WriteRow(titleColumns, nil, pdf.Cell{
 		{Style: pdf.StyleLabel, Text: fmt.Sprintf("Total (%s)", currency)},
 		{Style: pdf.StyleHeading, Text: currency.FormatForDisplay(p.order.Total)},
 	})
+	if p.order.Note != "" {
+		document.WriteRow(noteColumns, buildBlock("Notes", "", splitLines(p.order.Note)...))
+	}
 	content, err := document.Render("Please quote " + p.order.RefNo + " on the packing slip and the invoice")
 	return &File{Name: p.order.RefNo + ".pdf", Content: content}, err
 }
@@ -132,25 +147,12 @@ func (p *printedOrder) describeVendor() pdf.Cell {
 	return buildBlock("Vendor", vendor.Name, vendor.ContactName, vendor.Email, vendor.Phone, addPrefix("Account ", vendor.AccountNumber))
 }
 
-func (p *printedOrder) describeDestination() pdf.Cell {
-	// An address of many short lines would outgrow the page, so lines past the fifth run on.
-	return buildBlock("Ship to", p.destination.Name, strings.SplitN(p.destination.Address, "\n", 6)...)
-}
-
-func (p *printedOrder) describeDates() pdf.Cell {
-	cell := buildBlock("Order date", "", p.orderDate.Format(printedDateLayout))
-	if p.order.ExpectedDate != nil {
-		cell = append(cell, buildBlock("Needed by", "", p.order.ExpectedDate.Format(printedDateLayout))...)
-	}
-	return append(cell, buildBlock("Contact", "", p.creator.DisplayName, p.creator.Email)...)
-}
-
-func describeLine(currency money.Currency, line Line) []pdf.Cell {
-	quantity, quantityDetail := numberPrinter.Sprintf("%d", line.QtyOrdered), line.Unit
-	priceDetail := ""
+// describeLine counts packs, as the vendor does, and adds the stock units that they hold.
+func describeLine(currency money.Currency, lineNumber int, line Line) []pdf.Cell {
+	unit, unitDetail := line.Unit, ""
 	if line.PackSize > 1 {
-		quantity = numberPrinter.Sprintf("%d × pack of %d", line.QtyOrdered/line.PackSize, line.PackSize)
-		quantityDetail, priceDetail = numberPrinter.Sprintf("%d × %s", line.QtyOrdered, line.Unit), "per pack"
+		unit = numberPrinter.Sprintf("pack of %d", line.PackSize)
+		unitDetail = numberPrinter.Sprintf("%d × %s", line.QtyOrdered, line.Unit)
 	}
 	codes := "SKU " + line.SKU
 	if line.VendorItemNumber != "" {
@@ -160,23 +162,33 @@ func describeLine(currency money.Currency, line Line) []pdf.Cell {
 		return pdf.Cell{{Style: pdf.StyleBody, Text: text}, {Style: pdf.StyleSecondary, Text: detail}}
 	}
 	return []pdf.Cell{
+		buildCell(strconv.Itoa(lineNumber), ""),
 		buildCell(line.FormatItemName(), codes),
-		buildCell(quantity, quantityDetail),
-		buildCell(currency.FormatForDisplay(line.PackPrice), priceDetail),
+		buildCell(numberPrinter.Sprintf("%d", line.QtyOrdered/line.PackSize), ""),
+		buildCell(unit, unitDetail),
+		buildCell(currency.FormatForDisplay(line.PackPrice), ""),
 		buildCell(currency.FormatForDisplay(line.CalculateValue(currency, line.QtyOrdered)), ""),
 	}
 }
 
-// buildBlock returns a label over a name and details, or nothing when those are all empty.
+// buildBlock returns a label over a name and details.
 func buildBlock(label, name string, details ...string) pdf.Cell {
-	if name+strings.Join(details, "") == "" {
-		return nil
-	}
 	cell := pdf.Cell{{Style: pdf.StyleLabel, Text: label}, {Style: pdf.StyleStrong, Text: name}}
 	for _, detail := range details {
 		cell = append(cell, pdf.Paragraph{Style: pdf.StyleBody, Text: detail})
 	}
 	return cell
+}
+
+func buildDateBlock(label string, date *time.Time) pdf.Cell {
+	if date == nil {
+		return nil
+	}
+	return buildBlock(label, "", date.Format(printedDateLayout))
+}
+
+func splitLines(text string) []string {
+	return strings.SplitN(text, "\n", maxLineBreakCount+1)
 }
 
 func addPrefix(prefix, text string) string {
