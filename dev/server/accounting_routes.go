@@ -67,7 +67,7 @@ func describeAccountingEndpoint(receiver *accountingtest.Receiver, request *http
 	// The page may be opened from a phone, but the server reaches the fake on loopback.
 	localAddress, _ := request.Context().Value(http.LocalAddrContextKey).(*net.TCPAddr)
 	endpoint := accountingEndpoint{
-		Path: path, URL: fmt.Sprintf("http://127.0.0.1:%d%s", localAddress.Port, path),
+		Path: path, URL: formatAccountingURL(localAddress.Port, path),
 		StatusCode: receiver.GetStatusCode(path), Requests: []accountingRequest{},
 	}
 	for _, received := range slices.Backward(receiver.ListRequests(path)) {
@@ -78,4 +78,8 @@ func describeAccountingEndpoint(receiver *accountingtest.Receiver, request *http
 		endpoint.Requests = append(endpoint.Requests, accountingRequest{Headers: headers, Body: string(received.Body), StatusCode: received.StatusCode})
 	}
 	return endpoint
+}
+
+func formatAccountingURL(port int, path string) string {
+	return fmt.Sprintf("http://127.0.0.1:%d%s", port, path)
 }

@@ -67,7 +67,7 @@ func runServer() error {
 		return err
 	}
 	if settings["SEED_DEMO"] != "false" {
-		if err := demo.Seed(ctx, app, os.Stdout); err != nil {
+		if err := demo.Seed(ctx, app, formatAccountingURL(config.Port, defaultAccountingPath), os.Stdout); err != nil {
 			return errors.Join(err, app.Close())
 		}
 	}

@@ -12,6 +12,7 @@ import (
 
 	"parwell.app/server/application"
 	"parwell.app/server/internal/account"
+	"parwell.app/server/internal/accounting"
 	"parwell.app/server/internal/authorization"
 	"parwell.app/server/internal/database"
 	"parwell.app/server/internal/mail"
@@ -25,9 +26,11 @@ const (
 
 // seeder holds the state of one seed, which runs in one transaction.
 type seeder struct {
-	db       *database.Database
-	accounts *account.Service
-	outbox   *mail.Outbox
+	db                 *database.Database
+	accounts           *account.Service
+	outbox             *mail.Outbox
+	accounting         *accounting.Service
+	accountingEndpoint string
 	// tx is joined by every use case, so setting tx.Now backdates what they write.
 	tx     *database.Transaction
 	random *rand.Rand
@@ -48,7 +51,7 @@ type seeder struct {
 
 // Seed creates the demo organization unless it exists, and writes the logins to output.
 // An interrupted seed leaves nothing behind, so the next call starts again.
-func Seed(ctx context.Context, app *application.Application, output io.Writer) error {
+func Seed(ctx context.Context, app *application.Application, accountingEndpoint string, output io.Writer) error {
 	err := database.RunWithoutResult(ctx, app.Database, func(tx *database.Transaction) error {
 		if err := tx.AcquireLock("demo"); err != nil {
 			return err
@@ -59,6 +62,7 @@ func Seed(ctx context.Context, app *application.Application, output io.Writer) e
 		}
 		s := &seeder{
 			db: app.Database, accounts: app.Accounts, outbox: app.Mail, tx: tx, random: rand.New(rand.NewPCG(randomSeed, 0)),
+			accounting: app.Accounting, accountingEndpoint: accountingEndpoint,
 			actorsByEmail:       map[string]authorization.Actor{},
 			locationIDsByName:   map[string]uuid.UUID{},
 			levelsByLocation:    map[string][]*stockLevel{},

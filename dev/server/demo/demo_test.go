@@ -13,12 +13,15 @@ import (
 	"parwell.app/server/internal/testfixture"
 )
 
+// accountingEndpoint is never called, since the test starts no worker.
+const accountingEndpoint = "https://accounting.invalid"
+
 // The subtests share one seed, which takes seconds.
 func TestSeed(t *testing.T) {
 	f := testfixture.New(t)
 	// This is 14:00 on a Wednesday in the organization's time zone.
 	f.Clock.Set(time.Date(2027, time.March, 10, 20, 0, 0, 0, time.UTC))
-	require.NoError(t, Seed(f.Ctx, f.App, io.Discard))
+	require.NoError(t, Seed(f.Ctx, f.App, accountingEndpoint, io.Discard))
 	countRows := func(t *testing.T, table, condition string, arguments ...any) int {
 		rowCount, err := database.CountRows(f.DB.Query(f.Ctx).Table(table).Where(condition, arguments...))
 		require.NoError(t, err)
@@ -47,6 +50,10 @@ func TestSeed(t *testing.T) {
 		assert.Equal(t, 6, countRows(t, "(SELECT DISTINCT status FROM transfers) statuses", "true"))
 	})
 
+	t.Run("the journal has entries of adjustments, receipts and transfers", func(t *testing.T) {
+		assert.Equal(t, 3, countRows(t, "(SELECT DISTINCT source_type FROM journal_entries) sources", "true"))
+	})
+
 	t.Run("one order is overdue", func(t *testing.T) {
 		assert.Equal(t, 1, countRows(t, "purchase_orders", "status IN ('sent', 'partially_received') AND expected_date < ?", f.Clock.Now()))
 	})
@@ -60,7 +67,7 @@ func TestSeed(t *testing.T) {
 	t.Run("a second seed changes nothing", func(t *testing.T) {
 		movementCount := f.CountRows("stock_movements")
 
-		require.NoError(t, Seed(f.Ctx, f.App, io.Discard))
+		require.NoError(t, Seed(f.Ctx, f.App, accountingEndpoint, io.Discard))
 
 		assert.Equal(t, movementCount, f.CountRows("stock_movements"))
 	})

@@ -90,6 +90,7 @@ var recentTransfers = map[time.Duration]transferPlan{
 }
 
 func (s *seeder) scheduleScriptedSteps(ctx context.Context) {
+	s.scheduleStep(workdayCount-connectionAge, func() error { return s.connectAccounting(ctx) })
 	for age, plan := range scriptedOrders {
 		s.scheduleStep(workdayCount-age, func() error { return s.runOrderPlan(ctx, plan) })
 	}
