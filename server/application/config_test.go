@@ -27,6 +27,7 @@ func TestParseConfigHasSafeDefaults(t *testing.T) {
 	assert.GreaterOrEqual(t, config.PasswordCost, 12)
 	assert.Empty(t, config.TrustedProxies)
 	assert.Empty(t, config.AllowedOrigins)
+	assert.Empty(t, config.AccountingAllowedNetworks)
 }
 
 func TestParseConfigNamesMissingRequiredSetting(t *testing.T) {
@@ -51,4 +52,12 @@ func TestParseConfigRejectsRetryDelayOfZero(t *testing.T) {
 	_, err := application.ParseConfig(lo.Assign(requiredSettings, map[string]string{"RETRY_DELAY": "0s"}))
 
 	require.ErrorContains(t, err, "RETRY_DELAY")
+}
+
+func TestParseConfigRejectsAccountingTimeoutOutOfRange(t *testing.T) {
+	for _, timeout := range []string{"0s", "61s"} {
+		_, err := application.ParseConfig(lo.Assign(requiredSettings, map[string]string{"ACCOUNTING_TIMEOUT": timeout}))
+
+		require.ErrorContains(t, err, "ACCOUNTING_TIMEOUT")
+	}
 }

@@ -5,6 +5,7 @@ import (
 	"testing"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"parwell.app/server/internal/accounting"
 )
@@ -30,7 +31,7 @@ func TestCheckAddressAcceptsPublicAddress(t *testing.T) {
 func TestCheckAddressAcceptsOnlyAllowedPrivateNetwork(t *testing.T) {
 	policy := accounting.AddressPolicy{AllowedNetworks: []netip.Prefix{netip.MustParsePrefix("10.1.0.0/16")}}
 
-	assert.NoError(t, policy.CheckAddress(netip.MustParseAddr("10.1.2.3")))
+	require.NoError(t, policy.CheckAddress(netip.MustParseAddr("10.1.2.3")))
 	assert.Error(t, policy.CheckAddress(netip.MustParseAddr("10.2.0.1")))
 }
 
@@ -54,7 +55,7 @@ func TestPlainLoopbackPolicyAllowsOnlyLoopback(t *testing.T) {
 	policy := accounting.AddressPolicy{AllowPlainLoopback: true}
 
 	for _, endpoint := range []string{"http://127.0.0.1:8080/in", "http://localhost:8080", "http://[::1]:8080"} {
-		assert.NoError(t, policy.CheckEndpoint(endpoint), endpoint)
+		require.NoError(t, policy.CheckEndpoint(endpoint), endpoint)
 	}
 	for _, endpoint := range []string{"http://books.example", "http://10.0.0.1", "https://10.0.0.1", "ftp://127.0.0.1"} {
 		assert.Error(t, policy.CheckEndpoint(endpoint), endpoint)
