@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { Button, Card, Column, createStylesHook, Text } from '@/components/ui';
 import { radius, spacing } from '@/constants/theme';
@@ -28,7 +28,9 @@ export function SigningSecretCard({ secret }: { secret: string }) {
       <Column gap="sm">
         <View style={styles.box}>
           {isRevealed ? (
-            <Text selectable>{secret}</Text>
+            <Text selectable style={styles.secret}>
+              {secret}
+            </Text>
           ) : (
             <Text aria-hidden color="muted" numberOfLines={1} ellipsizeMode="clip">
               {MASK}
@@ -45,4 +47,6 @@ export function SigningSecretCard({ secret }: { secret: string }) {
 
 const useStyles = createStylesHook(({ palette }) => ({
   box: { padding: spacing.md, borderRadius: radius.control, backgroundColor: palette.inset },
+  // Inter draws I and l alike, and turns an x between digits into a multiplication sign.
+  secret: { fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }) },
 }));

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { joinDetails } from '@/components/inventory/stockLevelText';
 import {
@@ -19,6 +19,8 @@ import type { JournalEntry, JournalSourceType, JournalSyncStatus } from '@/servi
 
 import { useOpenSource } from './useOpenSource';
 
+const MIN_WIDTH_WITH_TILE = 360;
+
 const sourceAppearances: Record<JournalSourceType, { icon: IconName; tone: Tone }> = {
   receipt: { icon: 'download-outline', tone: 'amber' },
   reconcile: { icon: 'git-compare-outline', tone: 'amber' },
@@ -37,6 +39,7 @@ export function EntryHeading({ entry }: { entry: JournalEntry }) {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
   const { hasLargeText } = useLayout();
+  const hasTile = useWindowDimensions().width >= MIN_WIDTH_WITH_TILE && !hasLargeText;
   const openSource = useOpenSource(entry);
   const details = joinDetails(
     t(`journal.sources.${entry.sourceType}`),
@@ -48,7 +51,7 @@ export function EntryHeading({ entry }: { entry: JournalEntry }) {
 
   const content = (
     <Row gap="md" align="flex-start" style={styles.content}>
-      {!hasLargeText && <IconTile {...sourceAppearances[entry.sourceType]} />}
+      {hasTile && <IconTile {...sourceAppearances[entry.sourceType]} />}
       <Column gap="none" flex={1}>
         {hasLargeText && <Row>{badge}</Row>}
         <Row align="flex-start" justify="space-between">
@@ -79,6 +82,6 @@ export function EntryHeading({ entry }: { entry: JournalEntry }) {
 
 const styles = StyleSheet.create({
   content: { minHeight: sizes.touchTarget },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, minWidth: 0 },
   link: { borderRadius: radius.control },
 });

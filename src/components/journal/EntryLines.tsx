@@ -93,8 +93,8 @@ const useStyles = createStylesHook(({ palette }) => ({
     backgroundColor: palette.inset,
   },
   line: { rowGap: 0 },
-  accountColumn: { flex: 1 },
+  accountColumn: { flex: 1, minWidth: 0 },
   amountColumn: { width: 108, textAlign: 'right' },
-  account: { flexShrink: 1 },
+  account: { flexShrink: 1, minWidth: 0 },
   labeledAmount: { flexGrow: 1, flexShrink: 1, textAlign: 'right' },
 }));
