@@ -22,7 +22,7 @@ Bolt Medical,ZZ-404,B-9,12,18.00
 `;
 
 test('vendors', async ({ page, openAs, saveScreenshot }) => {
-  const vendorRow = getButton(page, /open order/).first();
+  const vendorRow = getButton(page, /Midwest/);
   const itemRow = getButton(page, /Case of/).first();
   await openAs(await getDemoAccount('owner'), '/vendors');
   await expect(vendorRow).toBeVisible();

@@ -28,5 +28,5 @@ export function FieldGuideCard({ kind }: { kind: ImportKind }) {
 const styles = StyleSheet.create({
   full: { flexBasis: '100%' },
   half: { flexGrow: 1, flexBasis: '40%' },
-  quarter: { flexGrow: 1, flexBasis: '21%', maxWidth: '25%' },
+  quarter: { flexBasis: '23%' },
 });

@@ -12,9 +12,11 @@ export function PriceDetails({ price, unit }: { price: ImportPrice; unit: string
   const { packPrice, packPriceBefore = packPrice } = price;
   return (
     <>
-      <Text isTabular>{formatPackPrice(price, unit)}</Text>
+      <Text variant="label" isTabular>
+        {formatPackPrice(price, unit)}
+      </Text>
       {packPriceBefore !== packPrice && (
-        <Text variant="label" color="muted" isTabular>
+        <Text variant="secondary" color="muted" isTabular>
           {t('imports.rows.priceChange', {
             before: formatUnitCost(packPriceBefore),
             after: formatUnitCost(packPrice),

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Text } from '@/components/ui';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -16,7 +17,7 @@ export function LastPriceText({
   const { formatDate, formatUnitCost } = useFormatters();
   const key = lastPrice.vendorName === vendorName ? 'lastPaid' : 'lastPaidElsewhere';
   return (
-    <Text variant="secondary" color="muted">
+    <Text variant="secondary" color="muted" style={styles.text}>
       {t(`vendors.items.${key}`, {
         price: formatUnitCost(lastPrice.unitCost),
         date: formatDate(lastPrice.receivedAt),
@@ -25,3 +26,5 @@ export function LastPriceText({
     </Text>
   );
 }
+
+const styles = StyleSheet.create({ text: { flexShrink: 1 } });

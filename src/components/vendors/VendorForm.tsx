@@ -42,7 +42,8 @@ export function VendorForm({ vendor, ...header }: VendorFormProps) {
     resetOptions: { keepDirtyValues: true },
   });
   const { discardDialog, allowLeaving } = useUnsavedChangesGuard(form.formState.isDirty);
-  const submission = useFormSubmit(form, useSaveVendor(vendor?.id), ({ id, name }) => {
+  const mutation = useSaveVendor(vendor?.id);
+  const submission = useFormSubmit(form, mutation, ({ id, name }) => {
     allowLeaving();
     openVendor(id);
     announceSuccess(
@@ -69,6 +70,8 @@ export function VendorForm({ vendor, ...header }: VendorFormProps) {
       footer={
         <SubmitBar
           {...submission}
+          // The form stays mounted after a successful save until its page has animated out.
+          isSubmitting={mutation.isPending || mutation.isSuccess}
           label={t(vendor ? 'common.actions.saveChanges' : 'vendors.actions.add')}
         />
       }

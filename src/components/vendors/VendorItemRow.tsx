@@ -35,25 +35,29 @@ export function VendorItemRow({
       onPress={onPress}
     >
       <Column gap="xs" style={styles.prices}>
-        <Row wrap>
-          {item ? (
-            <Text isTabular style={styles.price}>
-              {formatPackPrice(item, variant.unit)}
-            </Text>
-          ) : (
+        {item ? (
+          <Text weight="medium" isTabular>
+            {formatPackPrice(item, variant.unit)}
+          </Text>
+        ) : (
+          <Row>
             <StatusBadge label={t('vendors.items.noPrice')} tone="gray" />
-          )}
-          {item?.priceIncreasePercent ? (
-            <StatusBadge
-              label={t('vendors.items.increase', { percent: item.priceIncreasePercent })}
-              tone="red"
-            />
-          ) : null}
-        </Row>
-        {lastPrice && <LastPriceText lastPrice={lastPrice} vendorName={vendorName} />}
+          </Row>
+        )}
+        {lastPrice && (
+          <Row wrap gap="xs">
+            <LastPriceText lastPrice={lastPrice} vendorName={vendorName} />
+            {item?.priceIncreasePercent ? (
+              <StatusBadge
+                label={t('vendors.items.increase', { percent: item.priceIncreasePercent })}
+                tone="red"
+              />
+            ) : null}
+          </Row>
+        )}
       </Column>
     </ListRow>
   );
 }
 
-const styles = StyleSheet.create({ prices: { marginTop: spacing.xs }, price: { flexShrink: 1 } });
+const styles = StyleSheet.create({ prices: { marginTop: spacing.xs } });

@@ -79,7 +79,7 @@ export function VendorItemSheet({
         />
       }
     >
-      <FieldRow minFieldWidth={132}>
+      <FieldRow minFieldWidth={148}>
         <FormTextField
           control={control}
           name="packSize"

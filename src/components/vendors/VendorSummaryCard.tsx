@@ -36,7 +36,7 @@ export function VendorSummaryCard({ vendor }: { vendor: Vendor }) {
         </Column>
       </Row>
       <VendorContactDetails vendor={vendor} />
-      {canEdit && <OfflineNotice />}
+      {(canOrder || canEdit) && <OfflineNotice />}
       {(canOrder || canEdit) && (
         <Row wrap>
           {canRestore && (
