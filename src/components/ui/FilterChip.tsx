@@ -74,6 +74,7 @@ const useStyles = createStylesHook(({ palette, section }) => ({
   target: {
     minHeight: sizes.touchTarget,
     maxWidth: 280,
+    flexShrink: 1,
     paddingVertical: spacing.xs,
     borderRadius: radius.pill,
   },
