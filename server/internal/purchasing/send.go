@@ -3,6 +3,7 @@ package purchasing
 import (
 	"cmp"
 	"context"
+	"errors"
 	"fmt"
 	"time"
 
@@ -32,8 +33,7 @@ func SendOrder(ctx context.Context, db *database.Database, outbox *mail.Outbox, 
 		if !input.EmailToVendor {
 			return nil
 		}
-		limit := ratelimit.Limit{Key: "order-mail:" + actor.OrgID.String(), MaxAttempts: maxMailsPerDay, Window: 24 * time.Hour}
-		if err := ratelimit.RecordAttempt(database.WithTransaction(ctx, s.tx), db, limit); err != nil {
+		if err := recordVendorMail(database.WithTransaction(ctx, s.tx), db, actor); err != nil {
 			return err
 		}
 		message, err := s.composeVendorMessage()
@@ -43,6 +43,14 @@ func SendOrder(ctx context.Context, db *database.Database, outbox *mail.Outbox, 
 		s.entry.After["emailedTo"] = message.To
 		return outbox.Add(s.tx, message)
 	})
+}
+
+func recordVendorMail(ctx context.Context, db *database.Database, actor authorization.Actor) error {
+	err := ratelimit.RecordAttempt(ctx, db, ratelimit.Limit{Key: "order-mail:" + actor.OrgID.String(), MaxAttempts: maxMailsPerDay, Window: 24 * time.Hour})
+	if refusal, ok := errors.AsType[*apperror.Error](err); ok {
+		return refusal.WithMessage(fmt.Sprintf("You can email %d orders a day. Send this PDF yourself, or try again tomorrow.", maxMailsPerDay))
+	}
+	return err
 }
 
 // composeVendorMessage directs replies to the member who sends the order.

@@ -10,6 +10,7 @@ import (
 	"parwell.app/server/internal/model"
 	"parwell.app/server/internal/pdf/pdftest"
 	"parwell.app/server/internal/purchasing"
+	"parwell.app/server/internal/ratelimit"
 	"parwell.app/server/internal/testfixture"
 	"parwell.app/server/internal/vendors"
 )
@@ -68,4 +69,19 @@ func TestEmailingVendorWithoutAddressLeavesOrderApproved(t *testing.T) {
 
 	testfixture.RequireRefusedField(t, err, apperror.ErrInvalidInput, "emailToVendor")
 	assert.Equal(t, model.OrderApproved, f.getOrder(order.ID).Status)
+}
+
+func TestVendorMailPastDailyLimitIsRefused(t *testing.T) {
+	f := newFixture(t)
+	emailOrder := func(vendorName string) error {
+		_, err := f.sendOrder(f.Owner, f.approveOrderFor(vendors.Input{Name: vendorName, Email: "orders@vendor.test"}), purchasing.SendInput{EmailToVendor: true})
+		return err
+	}
+	require.NoError(t, emailOrder("Midwest"))
+	require.NoError(t, f.DB.Query(f.Ctx).Exec("UPDATE rate_limit_counters SET attempt_count = 200").Error)
+
+	err := emailOrder("Badger")
+
+	assert.Contains(t, testfixture.RequireRefusal(t, err, ratelimit.ErrRateLimited).Message, "200 orders a day")
+	assert.Len(t, f.DeliverMail(), 1)
 }

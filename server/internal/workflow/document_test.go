@@ -1,6 +1,7 @@
 package workflow_test
 
 import (
+	"errors"
 	"fmt"
 	"testing"
 
@@ -18,13 +19,15 @@ import (
 func TestConcurrentOrdersTakeEachNumberOnce(t *testing.T) {
 	f := testfixture.New(t)
 	input := f.CompleteOrderInput(purchasing.OrderInput{})
+	refNos := make([]string, 20)
 
-	refNos := testfixture.CallConcurrently(20, func(int) string {
+	results := testfixture.CallConcurrently(len(refNos), func(index int) error {
 		order, err := purchasing.CreateOrder(f.Ctx, f.DB, f.Owner.Actor, input)
-		assert.NoError(t, err)
-		return lo.FromPtr(order).RefNo
+		refNos[index] = lo.FromPtr(order).RefNo
+		return err
 	})
 
+	require.NoError(t, errors.Join(results...))
 	assert.ElementsMatch(t, lo.Times(20, func(index int) string { return fmt.Sprintf("PO-%06d", index+1) }), refNos)
 }
 
