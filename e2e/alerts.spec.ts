@@ -48,9 +48,9 @@ test('Create PO opens a draft that restocks the item', async ({ page, owner, ope
   await openAs(owner, '/alerts');
 
   await getButton(page, 'Create PO for Nitrile gloves at Downtown').click();
-  await page.getByRole('radio', { name: 'Northline Dental Supply' }).click();
+  await getButton(page, 'Northline Dental Supply').click();
 
-  await expect(page.getByRole('heading', { name: 'PO-000001' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Edit PO-000001' })).toBeVisible();
   const { items } = (await listPurchaseOrders({ client })).data;
   expect(items).toMatchObject([{ status: 'draft', locationName: 'Downtown', total: '159.50' }]);
 });

@@ -194,7 +194,7 @@ test('approving a transfer that was just cancelled says who cancelled it', async
 
   await getButton(page, 'Approve TR-000001').click();
 
-  await expect(page.getByText('Sam Okafor has already cancelled TR-000001.')).toBeVisible();
+  await expect(page.getByText('TR-000001 was already cancelled by Sam Okafor.')).toBeVisible();
   await expect(page.getByRole('heading', { name: 'No open transfers' })).toBeVisible();
 });
 

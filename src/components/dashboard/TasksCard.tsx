@@ -1,8 +1,18 @@
 import { type Href, router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { Card, type IconName, IconTile, ListRow } from '@/components/ui';
-import type { Tone } from '@/constants/theme';
+import {
+  Card,
+  Icon,
+  type IconName,
+  IconTile,
+  Row,
+  Text,
+  Touchable,
+  useLayout,
+} from '@/components/ui';
+import { radius, sizes, spacing, type Tone } from '@/constants/theme';
 import { useIsGranted } from '@/hooks/useIsGranted';
 import type { Dashboard, OrderAction, TransferAction } from '@/services/api/generated';
 
@@ -63,24 +73,46 @@ function useTasks({ orders, transfers }: Dashboard): Task[] {
   return tasks;
 }
 
-/** Renders nothing when no task waits. */
+/** Renders nothing when no task waits. Two columns keep a long list from hiding the stock totals. */
 export function TasksCard({ dashboard }: { dashboard: Dashboard }) {
   const { t } = useTranslation();
+  const { isCompact, hasLargeText } = useLayout();
   const tasks = useTasks(dashboard);
+  const width = isCompact || hasLargeText || tasks.length === 1 ? '100%' : '50%';
 
   if (tasks.length === 0) return null;
   return (
-    <Card variant="rows" title={t('dashboard.tasks.title')}>
-      {tasks.map(({ title, icon, tone, href }) => (
-        <ListRow
-          key={title}
-          title={title}
-          accessibilityLabel={title}
-          leading={<IconTile icon={icon} tone={tone} size={32} />}
-          hasChevron
-          onPress={() => router.navigate(href)}
-        />
-      ))}
+    <Card variant="plain" title={t('dashboard.tasks.title')}>
+      <Row wrap gap="none" align="stretch" style={styles.grid}>
+        {tasks.map(({ title, icon, tone, href }) => (
+          <Touchable
+            key={title}
+            aria-label={title}
+            onPress={() => router.navigate(href)}
+            style={[styles.task, { width }]}
+          >
+            <IconTile icon={icon} tone={tone} size={32} />
+            <Text weight="medium" style={styles.title}>
+              {title}
+            </Text>
+            <Icon name="chevron-forward" size={14} color="secondary" />
+          </Touchable>
+        ))}
+      </Row>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  grid: { paddingHorizontal: spacing.sm, paddingBottom: spacing.sm },
+  task: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.control,
+  },
+  title: { flex: 1 },
+});

@@ -6,16 +6,17 @@ import { Banner, Button, Card, Column, ListRow, Row } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useIsGranted } from '@/hooks/useIsGranted';
-import { useOtherLocationQuantities } from '@/hooks/useStock';
+import { useIncomingStock, useOtherLocationQuantities } from '@/hooks/useStock';
 import type { LocationQuantity, StockLevel } from '@/services/api/generated';
 
-/** Opens a new transfer. A low row asks for what brings it to twice its threshold, as an order does. */
+/** Opens a new transfer. A low row asks for what, with incoming stock, reaches twice its threshold. */
 function RequestButton({ level, source }: { level: StockLevel; source: LocationQuantity }) {
   const { t } = useTranslation();
-  const quantity = level.isLow
-    ? Math.min(2 * level.reorderThreshold - level.onHand, source.onHand)
-    : 1;
-  const label = level.isLow
+  const { onOrder = 0, inTransit = 0 } = useIncomingStock(level.id).data ?? {};
+  const shortfall = 2 * level.reorderThreshold - level.onHand - onOrder - inTransit;
+  const hasShortfall = level.isLow && shortfall > 0;
+  const quantity = hasShortfall ? Math.min(shortfall, source.onHand) : 1;
+  const label = hasShortfall
     ? t('inventory.otherLocations.requestQuantity', { quantity })
     : t('inventory.otherLocations.request');
   const params = {

@@ -71,6 +71,16 @@ describe('Request', () => {
     });
   });
 
+  it('leaves out what is on order and in transit', async () => {
+    const api = createFakeApi({ stockLevels: buildLevels(64) });
+    api.setHandler('getIncomingStock', () => ({ onOrder: 2, inTransit: 4 }));
+    renderApp(detailPath, { api });
+
+    expect(
+      await screen.findByRole('button', { name: 'Request 5 from Riverside' }),
+    ).toBeOnTheScreen();
+  });
+
   it.each([
     ['the source has none', { stockLevels: buildLevels(0) }],
     ['Transfers is not granted', { stockLevels: buildLevels(64), me: inventoryOnlyMember }],
