@@ -7,11 +7,13 @@ import { ArchiveButton } from '@/components/editing/ArchiveButton';
 import { FieldRow } from '@/components/editing/FieldRow';
 import { SubmitBar } from '@/components/editing/SubmitBar';
 import { useAnnounceSuccess } from '@/components/editing/useAnnounceSuccess';
-import { Card, FormPage, FormTextField, useUnsavedChangesGuard } from '@/components/ui';
+import { Card, FormPage, useUnsavedChangesGuard } from '@/components/ui';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { useSaveVendor, useSetVendorArchived } from '@/hooks/useVendors';
 import type { Vendor, VendorInput } from '@/services/api/generated';
 import { zVendorInput } from '@/services/api/generated/zod.gen';
+
+import { VendorTextField } from './VendorTextField';
 
 const BLANK_VALUES = {
   name: '',
@@ -50,18 +52,6 @@ export function VendorForm({ vendor, ...header }: VendorFormProps) {
       t(vendor ? 'catalog.editing.savedToast' : 'catalog.editing.addedToast', { name }),
     );
   });
-  const getFieldProps = (name: keyof VendorInput, nextName?: keyof VendorInput) => ({
-    control: form.control,
-    name,
-    label: t(`vendors.fields.${name}`),
-    isOptional: name !== 'name',
-    ...(nextName &&
-      ({
-        returnKeyType: 'next',
-        submitBehavior: 'submit',
-        onSubmitEditing: () => form.setFocus(nextName),
-      } as const)),
-  });
 
   return (
     <FormPage
@@ -77,32 +67,39 @@ export function VendorForm({ vendor, ...header }: VendorFormProps) {
       }
     >
       <Card>
-        <FormTextField
-          {...getFieldProps('name', 'contactName')}
+        <VendorTextField
+          form={form}
+          name="name"
+          nextName="contactName"
           placeholder={t('vendors.editor.namePlaceholder')}
           autoCapitalize="words"
         />
         <FieldRow minFieldWidth={240}>
-          <FormTextField {...getFieldProps('contactName', 'phone')} autoCapitalize="words" />
-          <FormTextField {...getFieldProps('phone', 'email')} inputMode="tel" />
+          <VendorTextField form={form} name="contactName" nextName="phone" autoCapitalize="words" />
+          <VendorTextField form={form} name="phone" nextName="email" inputMode="tel" />
         </FieldRow>
         <FieldRow minFieldWidth={240}>
-          <FormTextField
-            {...getFieldProps('email', 'accountNumber')}
+          <VendorTextField
+            form={form}
+            name="email"
+            nextName="accountNumber"
             hint={t('vendors.editor.emailHint')}
             inputMode="email"
             autoCapitalize="none"
             autoCorrect={false}
           />
-          <FormTextField
-            {...getFieldProps('accountNumber', 'notes')}
+          <VendorTextField
+            form={form}
+            name="accountNumber"
+            nextName="notes"
             hint={t('vendors.editor.accountNumberHint')}
             autoCapitalize="characters"
             autoCorrect={false}
           />
         </FieldRow>
-        <FormTextField
-          {...getFieldProps('notes')}
+        <VendorTextField
+          form={form}
+          name="notes"
           placeholder={t('vendors.editor.notesPlaceholder')}
           multiline
         />

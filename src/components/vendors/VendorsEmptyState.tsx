@@ -5,6 +5,13 @@ import { Button, EmptyState, SkeletonRows } from '@/components/ui';
 import { useIsAllowed } from '@/hooks/useIsAllowed';
 import type { VendorFilters } from '@/hooks/useVendors';
 
+const ICONS = {
+  noMatch: 'search-outline',
+  archived: 'archive-outline',
+  firstUse: 'storefront-outline',
+  readOnly: 'storefront-outline',
+} as const;
+
 interface VendorsEmptyStateProps {
   filters: VendorFilters;
   /** The empty result answers the previous filters, and the next result is loading. */
@@ -19,40 +26,40 @@ export function VendorsEmptyState({
 }: VendorsEmptyStateProps) {
   const { t } = useTranslation();
   const canCreateVendor = useIsAllowed('createVendor');
-  const getTexts = (state: 'noMatch' | 'archived' | 'readOnly' | 'firstUse') => ({
-    title: t(`vendors.empty.${state}.title`),
-    message: t(`vendors.empty.${state}.message`, { search }),
-  });
+  const filteredState = search ? 'noMatch' : 'archived';
+  const unfilteredState = canCreateVendor ? 'firstUse' : 'readOnly';
+  const isFiltered = Boolean(search || archived);
+  const state = isFiltered ? filteredState : unfilteredState;
 
   if (isOutdated && !search) return <SkeletonRows />;
-  if (search || archived) {
-    return (
-      <EmptyState
-        icon={search ? 'search-outline' : 'archive-outline'}
-        {...getTexts(search ? 'noMatch' : 'archived')}
-      >
+  return (
+    <EmptyState
+      icon={ICONS[state]}
+      title={t(`vendors.empty.${state}.title`)}
+      message={t(`vendors.empty.${state}.message`, { search })}
+    >
+      {isFiltered && (
         <Button
           variant="secondary"
           label={t('common.actions.clearFilters')}
           onPress={onClearFilters}
         />
-      </EmptyState>
-    );
-  }
-  if (!canCreateVendor) return <EmptyState icon="storefront-outline" {...getTexts('readOnly')} />;
-  return (
-    <EmptyState icon="storefront-outline" {...getTexts('firstUse')}>
-      <Button
-        icon="add"
-        label={t('vendors.actions.add')}
-        onPress={() => router.push('/vendors/new')}
-      />
-      <Button
-        variant="secondary"
-        icon="document-attach-outline"
-        label={t('vendors.actions.import')}
-        onPress={() => router.push('/vendors/import')}
-      />
+      )}
+      {state === 'firstUse' && (
+        <>
+          <Button
+            icon="add"
+            label={t('vendors.actions.add')}
+            onPress={() => router.push('/vendors/new')}
+          />
+          <Button
+            variant="secondary"
+            icon="document-attach-outline"
+            label={t('vendors.actions.import')}
+            onPress={() => router.push('/vendors/import')}
+          />
+        </>
+      )}
     </EmptyState>
   );
 }
