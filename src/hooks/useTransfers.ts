@@ -12,7 +12,7 @@ import { useCursorList } from './useCursorList';
 
 export const TRANSFER_LIST_KEY = ['transfers', 'list'];
 
-export type TransferFilters = Omit<NonNullable<ListTransfersData['query']>, 'cursor' | 'limit'>;
+export type TransferListQuery = Omit<NonNullable<ListTransfersData['query']>, 'cursor' | 'limit'>;
 
 export const getTransferQuery = (id: string) => ({
   queryKey: ['transfers', 'detail', id],
@@ -22,7 +22,7 @@ export const getTransferQuery = (id: string) => ({
   staleTime: 0,
 });
 
-export function useTransferList(filters: TransferFilters) {
+export function useTransferList(filters: TransferListQuery) {
   return useCursorList({
     queryKey: [...TRANSFER_LIST_KEY, filters],
     fetchPage: ({ cursor, signal }) => listTransfers({ query: { ...filters, cursor }, signal }),

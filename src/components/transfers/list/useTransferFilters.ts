@@ -3,7 +3,7 @@ import { useCallback, useState } from 'react';
 
 import { useSelectedLocation } from '@/context/SelectedLocationContext';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
-import type { TransferFilters } from '@/hooks/useTransfers';
+import type { TransferListQuery } from '@/hooks/useTransfers';
 import type { TransferStatus } from '@/services/api/generated';
 
 const OPEN_STATUSES: TransferStatus[] = ['requested', 'approved', 'in_transit'];
@@ -17,7 +17,7 @@ const presets = {
   requested: { status: ['requested'] },
   approved: { status: ['approved'] },
   in_transit: { status: ['in_transit'] },
-} satisfies Record<string, TransferFilters>;
+} satisfies Record<string, TransferListQuery>;
 
 export type Preset = keyof typeof presets;
 
@@ -37,7 +37,7 @@ export function useTransferFilters() {
   // A search covers every status, since someone who holds a reference may not know its status.
   const routePreset = isPreset(status) ? status : 'open';
   const preset = search ? undefined : routePreset;
-  const values: TransferFilters = { locationId, ...(preset ? presets[preset] : { search }) };
+  const values: TransferListQuery = { locationId, ...(preset ? presets[preset] : { search }) };
 
   function selectPreset(selectedPreset: Preset) {
     setSearchText('');
