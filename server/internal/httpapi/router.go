@@ -38,7 +38,6 @@ type Options struct {
 
 // handlers implements generated.StrictServerInterface, one file per feature.
 type handlers struct {
-	generated.StrictServerInterface
 	db          *database.Database
 	accounts    *account.Service
 	accounting  *accounting.Service
