@@ -23,15 +23,15 @@ type LastPrice struct {
 
 // FindLastPrices maps each of variantIDs that has ever been delivered to its last price.
 func FindLastPrices(query *gorm.DB, actor authorization.Actor, variantIDs []uuid.UUID) (map[uuid.UUID]*LastPrice, error) {
+	// With a join for the vendor, a plan made for few orders repeats the lateral search for every order.
 	prices, err := database.FindAll[*LastPrice](query.Raw(`
-		SELECT line.variant_id, line.pack_size, line.pack_price, line.received_at, vendors.name AS vendor_name
+		SELECT line.variant_id, line.pack_size, line.pack_price, line.received_at,
+			(SELECT name FROM vendors WHERE id = (SELECT vendor_id FROM purchase_orders WHERE id = line.order_id)) AS vendor_name
 		FROM unnest(?::uuid[]) AS requested (variant_id)
 		CROSS JOIN LATERAL (
 			SELECT * FROM order_lines
 			WHERE variant_id = requested.variant_id AND org_id = ? AND received_at IS NOT NULL AND qty_received > 0
-			ORDER BY received_at DESC LIMIT 1) AS line
-		JOIN purchase_orders ON purchase_orders.id = line.order_id
-		JOIN vendors ON vendors.id = purchase_orders.vendor_id`, model.UUIDArray(variantIDs), actor.OrgID))
+			ORDER BY received_at DESC LIMIT 1) AS line`, model.UUIDArray(variantIDs), actor.OrgID))
 	return lo.KeyBy(prices, func(price *LastPrice) uuid.UUID { return price.VariantID }), err
 }
 
