@@ -23,11 +23,8 @@ const (
 	maxResetRequestsPerHour = 5
 )
 
-// Errors of password recovery.
-var (
-	ErrInvalidEmail     = apperror.NewFieldError("email", "Enter a valid email address.")
-	ErrInvalidResetCode = apperror.New(apperror.KindInvalid, "invalid_reset_code", "That code is incorrect or has expired. Check it, or ask for a new one.").WithField("code")
-)
+// ErrInvalidResetCode does not say whether the address has an account or a code.
+var ErrInvalidResetCode = apperror.New(apperror.KindInvalid, "invalid_reset_code", "That code is incorrect or has expired. Check it, or ask for a new one.").WithField("code")
 
 // RequestPasswordReset mails a code that replaces any earlier one.
 // It runs the same statements for an address without an account, so neither result nor timing differs.

@@ -11,6 +11,7 @@ import (
 
 	"parwell.app/server/internal/apperror"
 	"parwell.app/server/internal/database"
+	"parwell.app/server/internal/mail"
 	"parwell.app/server/internal/model"
 	"parwell.app/server/internal/ratelimit"
 )
@@ -24,6 +25,7 @@ const (
 
 // Errors of signing up and in.
 var (
+	ErrInvalidEmail       = apperror.NewFieldError("email", "Enter a valid email address.")
 	ErrEmailTaken         = apperror.New(apperror.KindConflict, "email_taken", "An account with this email already exists. Sign in instead.").WithField("email")
 	ErrInvalidCredentials = apperror.New(apperror.KindUnauthenticated, "invalid_credentials", "Incorrect email or password.")
 )
@@ -37,6 +39,11 @@ type Credentials struct {
 
 // SignUp creates a user and returns a session token.
 func (s *Service) SignUp(ctx context.Context, credentials Credentials, displayName string) (string, error) {
+	email := NormalizeEmail(credentials.Email)
+	// An address that cannot receive mail could neither be invited nor reset its password.
+	if !mail.IsValidAddress(email) {
+		return "", ErrInvalidEmail
+	}
 	if err := ratelimit.RecordAttempt(ctx, s.db, s.getAddressLimit(credentials.ClientAddress)); err != nil {
 		return "", err
 	}
@@ -46,7 +53,7 @@ func (s *Service) SignUp(ctx context.Context, credentials Credentials, displayNa
 	}
 	return database.RunInTransaction(ctx, s.db, func(tx *database.Transaction) (string, error) {
 		user := model.User{
-			ID: model.NewID(), Email: NormalizeEmail(credentials.Email), DisplayName: strings.TrimSpace(displayName),
+			ID: model.NewID(), Email: email, DisplayName: strings.TrimSpace(displayName),
 			PasswordHash: passwordHash, CreatedAt: tx.Now,
 		}
 		if err := tx.Create(&user).Error; errors.Is(err, gorm.ErrDuplicatedKey) {

@@ -46,6 +46,16 @@ func TestSignInReportsUnknownEmailAsIncorrectPassword(t *testing.T) {
 	require.ErrorIs(t, signInFrom(f, "client", "nobody@example.test", testfixture.Password), account.ErrInvalidCredentials)
 }
 
+func TestSignUpRejectsAddressThatCannotReceiveMail(t *testing.T) {
+	f := testfixture.New(t)
+
+	for _, email := range []string{"sam@example.test.", "sam..o@example.test", "sam,o@example.test"} {
+		_, err := f.App.Accounts.SignUp(f.Ctx, account.Credentials{Email: email, Password: testfixture.Password}, "Sam")
+
+		testfixture.RequireRefusedField(t, err, apperror.ErrInvalidInput, "email")
+	}
+}
+
 func TestSignUpRejectsTakenEmail(t *testing.T) {
 	f := testfixture.New(t)
 

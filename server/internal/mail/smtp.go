@@ -20,6 +20,10 @@ const implicitTLSPort = 465
 // Any other failure, such as 530 for missing authentication, may be fixed by the operator and is retried.
 var recipientRejectionCodes = []int{501, 550, 551, 553}
 
+// policyStatusPrefix starts the enhanced status codes (RFC 3463) of a refusal by policy, such as "550 5.7.1 Relaying denied".
+// It answers RCPT TO although the sender's configuration is at fault, so it is retried too.
+const policyStatusPrefix = "5.7."
+
 // SMTPOptions configures NewSMTPSender.
 type SMTPOptions struct {
 	Host string
@@ -78,10 +82,15 @@ func (s *SMTPSender) Send(ctx context.Context, id uuid.UUID, message Message) er
 		return nil
 	}
 	sendError, ok := errors.AsType[*gomail.SendError](err)
-	if ok && sendError.Reason == gomail.ErrSMTPRcptTo && slices.Contains(recipientRejectionCodes, sendError.ErrorCode()) {
+	if ok && isRecipientRejection(sendError) {
 		return fmt.Errorf("%w: SMTP reply %d", ErrRecipientRejected, sendError.ErrorCode())
 	}
 	return fmt.Errorf("send to SMTP server %s: %w", s.client.ServerAddr(), err)
+}
+
+func isRecipientRejection(sendError *gomail.SendError) bool {
+	return sendError.Reason == gomail.ErrSMTPRcptTo && slices.Contains(recipientRejectionCodes, sendError.ErrorCode()) &&
+		!strings.HasPrefix(sendError.EnhancedStatusCode(), policyStatusPrefix)
 }
 
 func (s *SMTPSender) buildMIMEMessage(id uuid.UUID, message Message) *gomail.Msg {

@@ -1,9 +1,9 @@
 package mail_test
 
 import (
-	"errors"
 	"testing"
 
+	"github.com/emersion/go-smtp"
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -40,15 +40,22 @@ func TestSMTPSenderRequiresTLSByDefault(t *testing.T) {
 	assert.Empty(t, server.ListMessages())
 }
 
-func TestSMTPSenderTreatsOnlyAddressErrorsAsPermanent(t *testing.T) {
+func TestSMTPSenderTreatsUnknownMailboxAsPermanent(t *testing.T) {
+	server := testfixture.StartSMTPServer(t)
+	server.SetRejection(mailtest.ErrUnknownMailbox)
+
+	require.ErrorIs(t, sendTestMessage(t, server, true), mail.ErrRecipientRejected)
+}
+
+func TestSMTPSenderTreatsOutageAndMisconfigurationAsTemporary(t *testing.T) {
 	server := testfixture.StartSMTPServer(t)
 
-	for replyCode, isPermanent := range map[int]bool{451: false, 530: false, 550: true} {
-		server.SetRejectionCode(replyCode)
+	for _, rejection := range []*smtp.SMTPError{mailtest.ErrUnavailable, mailtest.ErrAuthRequired, mailtest.ErrRelayingDenied} {
+		server.SetRejection(rejection)
 
 		err := sendTestMessage(t, server, true)
 
-		require.Error(t, err)
-		assert.Equal(t, isPermanent, errors.Is(err, mail.ErrRecipientRejected), "reply %d", replyCode)
+		require.ErrorContains(t, err, rejection.Message)
+		assert.NotErrorIs(t, err, mail.ErrRecipientRejected)
 	}
 }

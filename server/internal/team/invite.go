@@ -18,8 +18,8 @@ import (
 
 // Reasons that an invitation cannot be created or changed.
 var (
-	ErrEmailIsMember    = apperror.New(apperror.KindConflict, "email_is_member", "This person is already on your team. If their access is off, turn it back on.").WithField("email")
-	ErrAlreadyInvited   = apperror.New(apperror.KindConflict, "already_invited", "This address already has an invitation. Resend or revoke that one.").WithField("email")
+	ErrEmailIsMember    = apperror.New(apperror.KindConflict, "email_is_member", "This person is already on your team. Open them in Users to change their access.")
+	ErrAlreadyInvited   = apperror.New(apperror.KindConflict, "already_invited", "This address already has an invitation. Resend or revoke that one.")
 	ErrInvitationClosed = apperror.New(apperror.KindConflict, "invitation_closed", "This invitation has already been accepted or revoked.")
 )
 
@@ -42,12 +42,8 @@ func (s Invitations) Create(ctx context.Context, actor authorization.Actor, emai
 		if err := caller.validateInvitation(invitation); err != nil {
 			return IssuedInvitation{}, err
 		}
-		memberCount, err := database.CountRows(tx.Table("members").Where("org_id = ? AND email = ?", actor.OrgID, invitation.Email))
-		if err != nil {
+		if err := requireNonMember(tx, caller, invitation.Email); err != nil {
 			return IssuedInvitation{}, err
-		}
-		if memberCount > 0 {
-			return IssuedInvitation{}, ErrEmailIsMember
 		}
 		if err := revokeUnusableInvitation(tx, caller, invitation.Email); err != nil {
 			return IssuedInvitation{}, err
@@ -106,6 +102,21 @@ func lockOpenInvitation(tx *database.Transaction, actor authorization.Actor, inv
 	return caller, invitation, nil
 }
 
+// requireNonMember returns ErrEmailIsMember for the address of an active or deactivated member.
+func requireNonMember(tx *database.Transaction, caller admin, email string) error {
+	member, err := database.FindOne[model.Member](tx.Where("org_id = ? AND email = ?", caller.OrgID, email))
+	switch {
+	case errors.Is(err, apperror.ErrNotFound):
+		return nil
+	case err != nil:
+		return err
+	case !caller.IsOwner() && caller.requireManageable(member.Grants) != nil:
+		return ErrEmailIsMember.WithMessage("This person is already on the team. Ask the owner to change their access.").WithField("email")
+	default:
+		return ErrEmailIsMember.WithField("email")
+	}
+}
+
 // revokeUnusableInvitation revokes an expired or suspended invitation to email. A pending one gives ErrAlreadyInvited.
 func revokeUnusableInvitation(tx *database.Transaction, caller admin, email string) error {
 	existing, err := database.FindOne[model.Invitation](tx.Where("org_id = ? AND email = ? AND state = ?", caller.OrgID, email, model.InvitationOpen))
@@ -118,10 +129,14 @@ func revokeUnusableInvitation(tx *database.Transaction, caller admin, email stri
 	if err != nil {
 		return err
 	}
-	if getStatus(existing, inviter, caller.locations, tx.Now) == StatusPending {
-		return ErrAlreadyInvited
+	switch {
+	case getStatus(existing, inviter, caller.locations, tx.Now) != StatusPending:
+		return markRevoked(tx, caller, existing)
+	case caller.requireManageable(existing.Grants) != nil:
+		return ErrAlreadyInvited.WithMessage("This address already has an invitation. Ask the owner to change it.").WithField("email")
+	default:
+		return ErrAlreadyInvited.WithField("email")
 	}
-	return markRevoked(tx, caller, existing)
 }
 
 func markRevoked(tx *database.Transaction, caller admin, invitation *model.Invitation) error {

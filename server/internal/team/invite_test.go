@@ -39,13 +39,12 @@ func TestInvitationCodeIsNotStored(t *testing.T) {
 	assert.NotContains(t, storedText, strings.ReplaceAll(issued.Code, "-", ""))
 }
 
-func TestInvitedManagerHasManageUsersUnlessSwitchedOff(t *testing.T) {
+func TestInvitedManagerHasManageUsersByDefault(t *testing.T) {
 	f := testfixture.New(t)
-	grants := newGrants(model.RoleManager, f.LocationID, model.ScreenInventory)
-	assert.Equal(t, manageUsers, createInvitation(f, f.Owner, "first@example.test", grants).Permissions)
 
-	grants.Permissions = []model.Permission{}
-	assert.Empty(t, createInvitation(f, f.Owner, "second@example.test", grants).Permissions)
+	issued := createInvitation(f, f.Owner, inviteeEmail, newGrants(model.RoleManager, f.LocationID, model.ScreenInventory))
+
+	assert.Equal(t, manageUsers, issued.Permissions)
 }
 
 func TestInvitationRejectsListOfAddresses(t *testing.T) {
@@ -61,7 +60,7 @@ func TestInvitationRejectsAddressOfMember(t *testing.T) {
 
 	_, err := f.App.Invitations.Create(f.Ctx, f.Owner.Actor, f.CreateStaff(f.LocationID).Email, newInventoryGrants(f.LocationID))
 
-	require.ErrorIs(t, err, team.ErrEmailIsMember)
+	testfixture.RequireRefusedField(t, err, team.ErrEmailIsMember, "email")
 }
 
 func TestInvitationRejectsAddressWithPendingInvitation(t *testing.T) {
@@ -70,7 +69,37 @@ func TestInvitationRejectsAddressWithPendingInvitation(t *testing.T) {
 
 	_, err := f.App.Invitations.Create(f.Ctx, f.Owner.Actor, inviteeEmail, newInventoryGrants(f.LocationID))
 
-	require.ErrorIs(t, err, team.ErrAlreadyInvited)
+	testfixture.RequireRefusedField(t, err, team.ErrAlreadyInvited, "email")
+}
+
+func TestManagerIsReferredToOwnerForMemberOfAnotherLocation(t *testing.T) {
+	f := testfixture.New(t)
+	staff := f.CreateStaff(f.CreateLocation("Northgate"))
+
+	_, err := f.App.Invitations.Create(f.Ctx, f.CreateManager(f.LocationID).Actor, staff.Email, newInventoryGrants(f.LocationID))
+
+	require.ErrorContains(t, err, "Ask the owner")
+}
+
+func TestManagerIsReferredToOwnerForInvitationToAnotherLocation(t *testing.T) {
+	f := testfixture.New(t)
+	createInvitation(f, f.Owner, inviteeEmail, newInventoryGrants(f.CreateLocation("Northgate")))
+
+	_, err := f.App.Invitations.Create(f.Ctx, f.CreateManager(f.LocationID).Actor, inviteeEmail, newInventoryGrants(f.LocationID))
+
+	require.ErrorContains(t, err, "Ask the owner")
+}
+
+func TestMailMentionsAnotherOrganizationOnlyToItsMember(t *testing.T) {
+	f := testfixture.New(t)
+	createInvitation(f, f.Owner, f.CreateOrganization("USD").Owner.Email, newInventoryGrants(f.LocationID))
+	inviteNewUser(f, f.Owner)
+
+	messages := f.DeliverMail()
+
+	require.Len(t, messages, 2)
+	assert.Contains(t, messages[0].Text, "another organization")
+	assert.NotContains(t, messages[1].Text, "another organization")
 }
 
 func TestNewInvitationReplacesExpiredOne(t *testing.T) {

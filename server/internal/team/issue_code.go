@@ -23,6 +23,9 @@ const (
 	maxCodesPerOrganizationPerHour = 500
 )
 
+const existingMembershipNotice = "Your account already belongs to another organization, and it can be in only one. " +
+	"If you no longer need that one, first choose Delete my account in Settings. Otherwise, ask for an invitation to another email address."
+
 // IssuedInvitation is an invitation with its new code, which cannot be read again.
 type IssuedInvitation struct {
 	Invitation
@@ -62,12 +65,21 @@ func (s Invitations) mailCode(tx *database.Transaction, issued IssuedInvitation)
 	if err != nil {
 		return err
 	}
+	introduction := []string{
+		fmt.Sprintf("%s has invited you to join %s on Parwell, the app your team uses to track stock and order supplies.", issued.InviterName, organization.Name),
+	}
+	// Only the mail says this, so that an admin cannot learn who belongs to other organizations.
+	membershipCount, err := database.CountRows(tx.Table("members").Where("active AND user_id = (SELECT id FROM users WHERE email = ?)", issued.Email))
+	if err != nil {
+		return err
+	}
+	if membershipCount > 0 {
+		introduction = append(introduction, existingMembershipNotice)
+	}
 	message, err := mail.ComposeCodeMessage(issued.Email, mail.CodeContent{
 		Subject: fmt.Sprintf("Join %s on Parwell", organization.Name),
-		Introduction: []string{
-			fmt.Sprintf("%s has invited you to join %s on Parwell, the app your team uses to track stock and order supplies.", issued.InviterName, organization.Name),
-			fmt.Sprintf(`Open the Parwell app and create an account with %s, or sign in if you have one. Choose "I have an invitation code" and enter:`, issued.Email),
-		},
+		Introduction: append(introduction,
+			fmt.Sprintf(`Open the Parwell app and choose "I have an invitation code". Create an account with %s, or sign in if you have one, and enter:`, issued.Email)),
 		Code:     issued.Code,
 		Footnote: fmt.Sprintf("The code works once, for %d days, and only with this email address. If you weren't expecting it, you can ignore this email.", codeLifetimeDays),
 	})

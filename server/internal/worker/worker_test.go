@@ -52,11 +52,11 @@ func TestMailIsDeliveredAfterSMTPOutage(t *testing.T) {
 	smtp := testfixture.StartSMTPServer(t)
 	f := testfixture.NewWithSettings(t, testfixture.NewWorkerSettings(t, smtp))
 	f.StartWorker()
-	smtp.SetRejectionCode(451)
+	smtp.SetRejection(mailtest.ErrUnavailable)
 	queueMail(f)
 	require.Eventually(t, func() bool { return smtp.CountRejections() >= 3 }, waitTimeout, pollInterval)
 
-	smtp.SetRejectionCode(0)
+	smtp.SetRejection(nil)
 
 	waitUntilDelivered(f, smtp, 1)
 }
@@ -67,14 +67,14 @@ func TestMailIsDeliveredAfterRedisOutageWithDataLoss(t *testing.T) {
 	settings["REDIS_URL"] = "redis://" + redis.Addr()
 	f := testfixture.NewWithSettings(t, settings)
 	f.StartWorker()
-	smtp.SetRejectionCode(451)
+	smtp.SetRejection(mailtest.ErrUnavailable)
 	queueMail(f)
 	require.Eventually(t, func() bool { return smtp.CountRejections() > 0 }, waitTimeout, pollInterval)
 
 	redis.Close()
 	redis.FlushAll()
 	queueMail(f)
-	smtp.SetRejectionCode(0)
+	smtp.SetRejection(nil)
 	require.NoError(t, redis.Restart())
 
 	waitUntilDelivered(f, smtp, 2)

@@ -26,7 +26,7 @@ type Server struct {
 	server         *smtp.Server
 	mutex          sync.Mutex
 	messages       []mail.Message
-	rejectionCode  int
+	rejection      *smtp.SMTPError
 	rejectionCount int
 }
 
@@ -57,11 +57,19 @@ func (s *Server) ListMessages() []mail.Message {
 	return slices.Clone(s.messages)
 }
 
-// SetRejectionCode makes the server answer every recipient with this reply code. 0 accepts them again.
-func (s *Server) SetRejectionCode(code int) {
+// Replies to RCPT TO, for SetRejection.
+var (
+	ErrUnavailable    = &smtp.SMTPError{Code: 451, EnhancedCode: smtp.EnhancedCode{4, 3, 0}, Message: "Try again later"}
+	ErrAuthRequired   = &smtp.SMTPError{Code: 530, EnhancedCode: smtp.EnhancedCode{5, 7, 0}, Message: "Authentication required"}
+	ErrRelayingDenied = &smtp.SMTPError{Code: 550, EnhancedCode: smtp.EnhancedCode{5, 7, 1}, Message: "Relaying denied"}
+	ErrUnknownMailbox = &smtp.SMTPError{Code: 550, EnhancedCode: smtp.EnhancedCode{5, 1, 1}, Message: "Unknown mailbox"}
+)
+
+// SetRejection makes the server answer every recipient with rejection. nil accepts them again.
+func (s *Server) SetRejection(rejection *smtp.SMTPError) {
 	s.mutex.Lock()
 	defer s.mutex.Unlock()
-	s.rejectionCode = code
+	s.rejection = rejection
 }
 
 // CountRejections returns the number of recipients that the server has rejected.
@@ -84,9 +92,9 @@ func (*session) Mail(string, *smtp.MailOptions) error { return nil }
 func (s *session) Rcpt(recipient string, _ *smtp.RcptOptions) error {
 	s.server.mutex.Lock()
 	defer s.server.mutex.Unlock()
-	if s.server.rejectionCode != 0 {
+	if s.server.rejection != nil {
 		s.server.rejectionCount++
-		return &smtp.SMTPError{Code: s.server.rejectionCode, Message: "Recipient rejected"}
+		return s.server.rejection
 	}
 	s.recipient = recipient
 	return nil
