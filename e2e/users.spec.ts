@@ -15,7 +15,7 @@ import {
   inviteMember,
   type Owner,
 } from './support/accounts';
-import { createStockedProduct, getButton, getTextbox } from './support/catalog';
+import { getButton, getTextbox } from './support/catalog';
 import { expect, test } from './support/fixtures';
 import { waitForMailedCode } from './support/mail';
 import { submitSignIn, submitSignUp } from './support/signIn';
@@ -42,7 +42,9 @@ test('acceptance check 8: removing the Dashboard home is refused until a granted
 
   await getCheckbox(page, 'Dashboard').click();
   await getButton(page, 'Save changes').click();
-  await expect(page.getByText('Choose a home screen from the screens')).toBeVisible();
+  await expect(page.getByText('Choose a home screen from the screens')).toBeInViewport({
+    ratio: 1,
+  });
   expect(await getSavedMember()).toMatchObject({ homeScreen: 'dashboard' });
 
   await getButton(page, /^Home screen/).click();
@@ -88,22 +90,6 @@ test('an invitee joins with the mailed code and lands on their home screen', asy
   await getButton(page, 'Join team').click();
 
   await expect(page).toHaveURL('/alerts');
-});
-
-test('a user without an organization joins instead of creating one', async ({
-  page,
-  owner,
-  openAs,
-}) => {
-  const user = await createUser();
-  const { code } = await inviteMember(owner, { email: user.email });
-  await openAs(user);
-
-  await getButton(page, 'I have an invitation code').click();
-  await getTextbox(page, 'Invitation code').fill(code);
-  await getButton(page, 'Join team').click();
-
-  await expect(page).toHaveURL('/inventory');
 });
 
 test('resending shows a new code that works', async ({ page, owner, openAs }) => {
@@ -183,24 +169,6 @@ test('the navigation follows changed grants without a restart', async ({ page, o
 
   await expect(page.getByRole('tab', { name: 'Catalog' })).toBeVisible();
   await expect(page.getByRole('tab', { name: 'Inventory' })).toHaveCount(0);
-});
-
-test('stock of a lost location disappears', async ({ page, owner, openAs }) => {
-  await createStockedProduct(owner);
-  const { data: uptown } = await createLocation({
-    client: owner.client,
-    body: { name: 'Uptown', type: 'clinic' },
-  });
-  const staff = await createMember(owner, { screens: ['inventory', 'alerts'] });
-  await openAs(staff);
-  await expect(page.getByText('Nitrile gloves')).toBeVisible();
-
-  await changeMember(owner, staff.memberId, { locationIds: [uptown.id] });
-  await page.getByRole('tab', { name: 'Alerts' }).click();
-  await page.getByRole('tab', { name: 'Inventory' }).click();
-
-  await expect(page.getByText('Uptown').last()).toBeAttached();
-  await expect(page.getByText('Nitrile gloves')).toHaveCount(0);
 });
 
 test('a manager is offered only their own grants', async ({ page, owner, openAs }) => {

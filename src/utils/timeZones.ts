@@ -18,3 +18,8 @@ export function listTimeZones(firstTimeZones: string[]): string[] {
     .flatMap((country) => moment.tz.zonesForCountry(country));
   return [...new Set([...firstTimeZones, ...countryZones.sort(), 'UTC'])];
 }
+
+/** False for what a device with a manually set offset reports, such as "GMT+05:30". */
+export function isIanaTimeZone(timeZone: string): boolean {
+  return moment.tz.zone(timeZone) !== null;
+}

@@ -5,7 +5,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { SubmitBar } from '@/components/editing/SubmitBar';
-import { FormTextField } from '@/components/ui';
+import { Button, Column, FormTextField } from '@/components/ui';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { useRequestPasswordReset } from '@/hooks/usePasswordReset';
 import { zRequestPasswordResetInput } from '@/services/api/generated/zod.gen';
@@ -23,6 +23,8 @@ export function ForgotPasswordPage() {
     defaultValues: { email },
   });
   const submission = useFormSubmit(form, useRequestPasswordReset(), setRecipient);
+  // A phone may close the app while the user reads the mail, and a new request would void that code.
+  const skipToCode = form.handleSubmit((values) => setRecipient(values.email.trim()));
   const backAction = {
     label: t('auth.recovery.back'),
     onPress: () => router.dismissTo('/sign-in'),
@@ -58,7 +60,14 @@ export function ForgotPasswordPage() {
         returnKeyType="send"
         onSubmitEditing={submission.submitForm}
       />
-      <SubmitBar {...submission} label={t('auth.recovery.sendCode')} />
+      <Column gap="sm">
+        <SubmitBar {...submission} label={t('auth.recovery.sendCode')} />
+        <Button
+          variant="text"
+          label={t('auth.recovery.skipToCode')}
+          onPress={() => void skipToCode()}
+        />
+      </Column>
     </BrandPage>
   );
 }

@@ -25,7 +25,7 @@ export function ResetPasswordForm({ email }: { email: string }) {
     defaultValues: { code: '', newPassword: '' },
   });
   const submission = useFormSubmit(form, useResetPassword(email), () => {
-    router.dismissTo('/sign-in');
+    router.dismissTo({ pathname: '/sign-in', params: { email } });
     announceSuccess(t('auth.recovery.successToast'));
   });
 

@@ -15,13 +15,18 @@ import { EMAIL_INPUT_PROPS } from './emailInputProps';
 import { LeaveOrganizationOffer } from './LeaveOrganizationOffer';
 import { SubmitErrorBanner } from './SubmitErrorBanner';
 
-/** `secondaryLink` is shown opposite the link to password recovery. */
-export function SignInForm({ secondaryLink }: { secondaryLink?: ReactNode }) {
+interface SignInFormProps {
+  defaultEmail?: string;
+  /** Shown opposite the link to password recovery. */
+  secondaryLink?: ReactNode;
+}
+
+export function SignInForm({ defaultEmail = '', secondaryLink }: SignInFormProps) {
   const { t } = useTranslation();
   const { state } = useSession();
   const form = useForm({
     resolver: zodResolver(zSignInInput),
-    defaultValues: { email: '', password: '' },
+    defaultValues: { email: defaultEmail, password: '' },
   });
   const mutation = useSignIn();
   const { submitForm, submitError, isSubmitting } = useFormSubmit(form, mutation);

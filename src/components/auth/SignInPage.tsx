@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui';
@@ -8,6 +8,7 @@ import { SignInForm } from './SignInForm';
 
 export function SignInPage() {
   const { t } = useTranslation();
+  const { email } = useLocalSearchParams<{ email?: string }>();
   return (
     <BrandPage
       title={t('common.appName')}
@@ -15,6 +16,8 @@ export function SignInPage() {
       footerActions={[{ label: t('auth.join.open'), onPress: () => router.push('/join') }]}
     >
       <SignInForm
+        key={email}
+        defaultEmail={email}
         secondaryLink={
           <Button
             variant="text"

@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode, Ref } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { Avatar, Card, Column, createStylesHook, Row, Text } from '@/components/ui';
@@ -10,14 +10,22 @@ interface DetailPanelProps extends PropsWithChildren {
   tone: Tone;
   /** Stays visible under the scrolling `children`. */
   footer?: ReactNode;
+  scrollRef?: Ref<ScrollView>;
 }
 
 /** The card that shows one person or invitation. */
-export function DetailPanel({ title, subtitle, tone, footer, children }: DetailPanelProps) {
+export function DetailPanel({
+  title,
+  subtitle,
+  tone,
+  footer,
+  scrollRef,
+  children,
+}: DetailPanelProps) {
   const styles = useStyles();
   return (
     <Card variant="plain" style={styles.card}>
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView ref={scrollRef} contentContainerStyle={styles.content}>
         <Row gap="md">
           <Avatar name={title} tone={tone} size={48} />
           <Column gap="none" flex={1}>

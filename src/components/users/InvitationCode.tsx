@@ -1,17 +1,21 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
-import { Banner, Column, createStylesHook, Text, useLayout } from '@/components/ui';
+import { Banner, Column, createStylesHook, Text } from '@/components/ui';
 import { radius, spacing } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { IssuedInvitation } from '@/services/api/generated';
+
+const MAX_FONT_SIZE = 36;
+/** Keeps the code's 14 characters on one line of a narrow window. */
+const FONT_SIZE_PER_WIDTH = 1 / 15;
 
 /** A new code, large enough to read out and selectable for copying. */
 export function InvitationCode({ invitation }: { invitation: IssuedInvitation }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatDate } = useFormatters();
-  const { isCompact } = useLayout();
+  const fontSize = Math.min(MAX_FONT_SIZE, useWindowDimensions().width * FONT_SIZE_PER_WIDTH);
   // A screen reader would otherwise try to pronounce each group as a word.
   const characters = invitation.code
     .split('-')
@@ -34,7 +38,7 @@ export function InvitationCode({ invitation }: { invitation: IssuedInvitation })
           variant="figureLarge"
           color="section"
           align="center"
-          style={isCompact ? styles.compactCode : styles.code}
+          style={{ fontSize, lineHeight: fontSize + spacing.sm, letterSpacing: 1 }}
         >
           {invitation.code}
         </Text>
@@ -55,6 +59,4 @@ const useStyles = createStylesHook(({ section }) => ({
     borderRadius: radius.card,
     backgroundColor: section.tint,
   },
-  code: { fontSize: 36, lineHeight: 44, letterSpacing: 2 },
-  compactCode: { fontSize: 28, lineHeight: 36, letterSpacing: 1 },
 }));

@@ -12,16 +12,24 @@ import { useCreateInvitation } from '@/hooks/useTeam';
 import type { GrantOptions, IssuedInvitation, RoleOption } from '@/services/api/generated';
 
 import { GrantFields, InvalidFieldsNotice } from './GrantFields';
-import { getRoleDefaults, invitationFormSchema } from './grantValues';
+import { getRoleDefaults, type GrantValues, invitationFormSchema } from './grantValues';
 
 interface InviteFormProps {
   options: GrantOptions;
   defaultRole: RoleOption;
+  /** Replaces the defaults, since a team is usually invited one role and location at a time. */
+  previousGrants?: GrantValues;
   onBack: () => void;
   onSent: (invitation: IssuedInvitation) => void;
 }
 
-export function InviteForm({ options, defaultRole, onBack, onSent }: InviteFormProps) {
+export function InviteForm({
+  options,
+  defaultRole,
+  previousGrants,
+  onBack,
+  onSent,
+}: InviteFormProps) {
   const { t } = useTranslation();
   const { haptics } = useDeviceServices();
   const { organization } = useMember();
@@ -31,6 +39,7 @@ export function InviteForm({ options, defaultRole, onBack, onSent }: InviteFormP
       ...getRoleDefaults(defaultRole),
       email: '',
       locationIds: options.locations.length === 1 ? options.locations.map(({ id }) => id) : [],
+      ...previousGrants,
     },
   });
   const { discardDialog } = useUnsavedChangesGuard(form.formState.isDirty);

@@ -44,3 +44,14 @@ it('shows a refused address beside its field', async () => {
 
   expect(await screen.findByText('Already invited')).toBeOnTheScreen();
 });
+
+it('starts the next invitation with the same grants and no address', async () => {
+  const { submitForm, user } = await renderFilledForm();
+  await user.press(screen.getByRole('checkbox', { name: 'Vendors' }));
+  await submitForm();
+
+  await user.press(await screen.findByRole('button', { name: 'Invite someone else' }));
+
+  expect(screen.getByRole('checkbox', { name: 'Vendors' })).toBeChecked();
+  expect(screen.getByLabelText('Email')).toHaveDisplayValue('');
+});

@@ -17,6 +17,7 @@ import { useGrantOptions } from '@/hooks/useTeam';
 import type { IssuedInvitation } from '@/services/api/generated';
 
 import { FOOTER_BUTTON_STYLE } from './DetailPanel';
+import { getGrantValues, type GrantValues } from './grantValues';
 import { InvitationCode } from './InvitationCode';
 import { InviteForm } from './InviteForm';
 
@@ -28,8 +29,14 @@ export function InvitePage() {
   const { t } = useTranslation();
   const optionsQuery = useGrantOptions();
   const [invitation, setInvitation] = useState<IssuedInvitation>();
+  const [previousGrants, setPreviousGrants] = useState<GrantValues>();
   const options = optionsQuery.data;
   const defaultRole = options?.roles[0];
+
+  function handleSent(sentInvitation: IssuedInvitation) {
+    setInvitation(sentInvitation);
+    setPreviousGrants(getGrantValues(sentInvitation));
+  }
 
   if (invitation)
     return <SentStep invitation={invitation} onInviteAnother={() => setInvitation(undefined)} />;
@@ -38,8 +45,9 @@ export function InvitePage() {
       <InviteForm
         options={options}
         defaultRole={defaultRole}
+        previousGrants={previousGrants}
         onBack={returnToUsers}
-        onSent={setInvitation}
+        onSent={handleSent}
       />
     );
   }

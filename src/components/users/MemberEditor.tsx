@@ -1,6 +1,7 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 
 import { SubmitErrorBanner } from '@/components/auth/SubmitErrorBanner';
 import { OfflineNotice } from '@/components/editing/OfflineNotice';
@@ -12,7 +13,8 @@ import type { GrantOptions, TeamMember } from '@/services/api/generated';
 import { roleTones } from './appearances';
 import { DetailPanel, FOOTER_BUTTON_STYLE } from './DetailPanel';
 import { GrantFields, InvalidFieldsNotice } from './GrantFields';
-import { getMemberValues, useMemberForm } from './useMemberForm';
+import { getGrantValues } from './grantValues';
+import { useMemberForm } from './useMemberForm';
 import type { TeamSelection } from './useTeamSelection';
 
 interface MemberEditorProps {
@@ -50,6 +52,14 @@ export function MemberEditor({ member, options, selection }: MemberEditorProps) 
     setEditedId(member.id);
     return () => setEditedId(undefined);
   }, [isDirty, member.id, setEditedId]);
+
+  const scrollRef = useRef<ScrollView>(null);
+  const { errors, submitCount } = form.formState;
+  const hasHomeScreenError = errors.homeScreen !== undefined;
+  // Home screen is the last field, so its error would appear below the visible area.
+  useEffect(() => {
+    if (hasHomeScreenError) scrollRef.current?.scrollToEnd();
+  }, [hasHomeScreenError, submitCount]);
 
   async function requestSave() {
     const isDeactivating = member.active && !isActive;
@@ -95,6 +105,7 @@ export function MemberEditor({ member, options, selection }: MemberEditorProps) 
         subtitle={member.email}
         tone={roleTones[member.role]}
         footer={footer}
+        scrollRef={scrollRef}
       >
         <FormSwitchRow
           control={form.control}
@@ -104,7 +115,7 @@ export function MemberEditor({ member, options, selection }: MemberEditorProps) 
             isActive ? 'users.member.activeDescription' : 'users.member.inactiveDescription',
           )}
         />
-        <GrantFields options={options} heldGrants={getMemberValues(member)} />
+        <GrantFields options={options} heldGrants={getGrantValues(member)} />
       </DetailPanel>
       {isConfirming && (
         <ConfirmDialog

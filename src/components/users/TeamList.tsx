@@ -1,7 +1,9 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Button, Card, Column, EmptyState, ScrollPane, SearchField, Text } from '@/components/ui';
+import { spacing } from '@/constants/theme';
 import type { Team } from '@/hooks/useTeam';
 import type { Invitation, TeamMember } from '@/services/api/generated';
 import { zRole } from '@/services/api/generated/zod.gen';
@@ -50,7 +52,9 @@ export function TeamList({ team, selection, onRefresh, footer }: TeamListProps) 
   return (
     <>
       {isSearchable && (
-        <SearchField placeholder={t('users.search')} value={search} onChangeText={setSearch} />
+        <View style={{ marginBottom: spacing.sm }}>
+          <SearchField placeholder={t('users.search')} value={search} onChangeText={setSearch} />
+        </View>
       )}
       {members.length + invitations.length === 0 ? (
         <EmptyState

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Avatar, ListRow, StatusBadge } from '@/components/ui';
 import { useMember } from '@/context/SessionContext';
-import { useFormatters } from '@/hooks/useFormatters';
 import type { Invitation, TeamMember } from '@/services/api/generated';
 
 import { invitationTones, roleTones } from './appearances';
@@ -33,14 +32,16 @@ export function MemberRow({ member, ...rowProps }: RowProps & { member: TeamMemb
 
 export function InvitationRow({ invitation, ...rowProps }: RowProps & { invitation: Invitation }) {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
-  const { email, status, sentAt } = invitation;
+  const { email, role, status } = invitation;
   const tone = invitationTones[status];
   return (
     <ListRow
       {...rowProps}
       title={email}
-      subtitle={t('users.invitation.sentOn', { date: formatDate(sentAt) })}
+      subtitle={t('users.invitation.summary', {
+        role: t(`common.roles.${role}`),
+        locations: formatLocations(invitation),
+      })}
       leading={<Avatar name={email} tone={tone} />}
       trailing={<StatusBadge label={t(`users.invitation.statuses.${status}`)} tone={tone} />}
     />

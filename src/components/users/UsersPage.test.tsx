@@ -11,6 +11,12 @@ it('counts active members and invitations', async () => {
   expect(await screen.findByText('1 active · 1 invited')).toBeOnTheScreen();
 });
 
+it("lists an invitation's role and locations", async () => {
+  renderApp('/users', { rows: { invitations: [buildInvitation()] } });
+
+  expect(await screen.findByText('Staff · Downtown')).toBeOnTheScreen();
+});
+
 it('prompts a sole member to invite', async () => {
   renderApp('/users', { rows: { members: [buildTeamMember({ role: 'owner' })] } });
 

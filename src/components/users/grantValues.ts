@@ -2,7 +2,13 @@ import { t } from 'i18next';
 import * as z from 'zod';
 
 import { screenTable } from '@/components/shell/screenTable';
-import type { Permission, RoleOption, Screen } from '@/services/api/generated';
+import type {
+  Invitation,
+  Permission,
+  RoleOption,
+  Screen,
+  TeamMember,
+} from '@/services/api/generated';
 import { zCreateInvitationInput, zScreen } from '@/services/api/generated/zod.gen';
 
 export const invitationFormSchema = zCreateInvitationInput.required().extend({
@@ -21,8 +27,14 @@ type RoleValues = Omit<GrantValues, 'locationIds'>;
 const isInScreenTable = (screen: Screen) => screenTable.some(({ key }) => key === screen);
 
 /** A fixed order makes a screen that is turned off and on again count as unchanged. */
-export const sortScreens = (screens: readonly Screen[]) =>
+const sortScreens = (screens: readonly Screen[]) =>
   zScreen.options.filter((screen) => screens.includes(screen));
+
+export function getGrantValues(holder: TeamMember | Invitation) {
+  const { role, homeScreen, permissions } = holder;
+  const locationIds = [...holder.locationIds].sort();
+  return { role, locationIds, screens: sortScreens(holder.screens), homeScreen, permissions };
+}
 
 /** Replaces the screens. A removed home screen falls back to Dashboard, or else to none. */
 export function applyScreens<Values extends RoleValues>(values: Values, screens: Screen[]): Values {

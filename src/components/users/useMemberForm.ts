@@ -6,13 +6,10 @@ import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { useUpdateMember } from '@/hooks/useTeam';
 import type { TeamMember } from '@/services/api/generated';
 
-import { memberFormSchema, sortScreens } from './grantValues';
+import { getGrantValues, memberFormSchema } from './grantValues';
 
-export function getMemberValues(member: TeamMember) {
-  const { role, homeScreen, permissions, active, version } = member;
-  const locationIds = [...member.locationIds].sort();
-  const screens = sortScreens(member.screens);
-  return { role, locationIds, screens, homeScreen, permissions, active, version };
+function getMemberValues(member: TeamMember) {
+  return { ...getGrantValues(member), active: member.active, version: member.version };
 }
 
 /** Follows the server's copy of `member` until the admin edits it. A later change is a conflict. */

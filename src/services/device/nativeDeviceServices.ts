@@ -3,10 +3,17 @@ import { randomUUID } from 'expo-crypto';
 import { getCalendars, getLocales } from 'expo-localization';
 import { Linking } from 'react-native';
 
+import { isIanaTimeZone } from '@/utils/timeZones';
+
 import type { DeviceServices } from './DeviceServices';
 import { nativeDocumentPicker } from './nativeDocumentPicker';
 import { nativeHaptics } from './nativeHaptics';
 import { nativeNetworkMonitor } from './nativeNetworkMonitor';
+
+function getTimeZone() {
+  const timeZone = getCalendars()[0]?.timeZone;
+  return timeZone && isIanaTimeZone(timeZone) ? timeZone : undefined;
+}
 
 export const nativeDeviceServices: DeviceServices = {
   keyValueStore: AsyncStorage,
@@ -17,6 +24,6 @@ export const nativeDeviceServices: DeviceServices = {
   generateId: randomUUID,
   getRegionalSettings: () => ({
     currency: getLocales()[0]?.currencyCode ?? undefined,
-    timeZone: getCalendars()[0]?.timeZone ?? undefined,
+    timeZone: getTimeZone(),
   }),
 };
