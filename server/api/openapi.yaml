@@ -2447,6 +2447,7 @@ components:
         id: { type: string, format: uuid }
         sourceType: { $ref: '#/components/schemas/JournalSourceType' }
         sourceId: { type: string, format: uuid }
+        transferId: { type: string, format: uuid, description: 'The transfer of a `transfer` entry, and of the `adjustment` that writes off its loss.' }
         description: { type: string }
         locationNames: { type: array, items: { type: string } }
         lines: { type: array, items: { $ref: '#/components/schemas/JournalLine' } }
