@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { SubmitErrorBanner } from '@/components/editing/SubmitErrorBanner';
 import { Button, Card, FormSelectField, FormTextField, IconTile, ListRow } from '@/components/ui';
 import { useDeviceServices } from '@/context/DeviceServicesContext';
 import { useSession } from '@/context/SessionContext';
@@ -14,7 +15,6 @@ import { CURRENCIES, getDefaultCurrency } from '@/utils/currencies';
 
 import { BrandPage } from './BrandPage';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
-import { SubmitErrorBanner } from './SubmitErrorBanner';
 
 export function CreateOrganizationPage() {
   const { t } = useTranslation();

@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { OfflineNotice } from '@/components/editing/OfflineNotice';
+import { SubmitErrorBanner } from '@/components/editing/SubmitErrorBanner';
 import { useAnnounceSuccess } from '@/components/editing/useAnnounceSuccess';
 import {
   Banner,
@@ -21,8 +22,6 @@ import { useDeleteAccount } from '@/hooks/useAccountSettings';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { zDeleteAccountInput } from '@/services/api/generated/zod.gen';
-
-import { SubmitErrorBanner } from './SubmitErrorBanner';
 
 /** Serves members and users without an organization. */
 export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {

@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { FirstUseState } from '@/components/dashboard/FirstUseState';
 import { Button, EmptyState, SkeletonRows } from '@/components/ui';
 import { useIsAllowed } from '@/hooks/useIsAllowed';
 import type { ProductFilters } from '@/hooks/useProducts';
+
+import { FirstUseState } from './FirstUseState';
 
 interface CatalogEmptyStateProps {
   filters: ProductFilters;

@@ -29,7 +29,7 @@ export function CatalogFilters({ filters, onChange }: CatalogFiltersProps) {
           onPress={() => onChange({ ...filters, archived: undefined })}
         />
         <FilterChip
-          label={t('catalog.editing.archived')}
+          label={t('common.editing.archived')}
           isSelected={filters.archived === true}
           onPress={() => onChange({ ...filters, archived: true })}
         />

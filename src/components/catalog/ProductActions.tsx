@@ -37,7 +37,7 @@ export function ProductActions({ product }: { product: Product }) {
         )}
         {canArchive && !product.archived && (
           <ArchiveButton
-            label={t('catalog.editing.archive')}
+            label={t('common.editing.archive')}
             entityName={product.name}
             message={t('catalog.detail.archiveMessage')}
             mutation={mutation}

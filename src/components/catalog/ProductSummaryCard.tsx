@@ -37,7 +37,7 @@ export function ProductSummaryCard({ product, variants }: ProductSummaryCardProp
             {[onlyVariant?.sku, category?.name, product.unit].filter(Boolean).join(' · ')}
           </Text>
         </Column>
-        {product.archived && <StatusBadge label={t('catalog.editing.archived')} tone="gray" />}
+        {product.archived && <StatusBadge label={t('common.editing.archived')} tone="gray" />}
       </Row>
       <Row wrap>
         <StatTile label={t('catalog.fields.onHand')} value={formatNumber(totalOnHand)} />

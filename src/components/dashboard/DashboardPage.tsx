@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { FirstUseState } from '@/components/catalog/FirstUseState';
 import { LocationSwitcher, QueryState, ScrollPage } from '@/components/ui';
 import { useSelectedLocation } from '@/context/SelectedLocationContext';
 import { useMember } from '@/context/SessionContext';
@@ -9,7 +10,6 @@ import type { Dashboard } from '@/services/api/generated';
 import { calculateValueShares } from './calculateValueShares';
 import { DashboardColumns } from './DashboardColumns';
 import { DashboardSkeleton } from './DashboardSkeleton';
-import { FirstUseState } from './FirstUseState';
 import { LocationTotalsCard } from './LocationTotalsCard';
 import { RecentActivityCard } from './RecentActivityCard';
 import { SummaryTiles } from './SummaryTiles';

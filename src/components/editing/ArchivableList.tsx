@@ -21,7 +21,7 @@ export function ArchivableList<Item extends { id: string; archived: boolean }>({
     <>
       {activeRows.length > 0 && <Card variant="rows">{activeRows}</Card>}
       {archivedRows.length > 0 && (
-        <Card variant="rows" title={t('catalog.editing.archived')}>
+        <Card variant="rows" title={t('common.editing.archived')}>
           {archivedRows}
         </Card>
       )}

@@ -44,7 +44,7 @@ export function ArchiveButton({
       onSuccess() {
         setIsConfirming(false);
         onArchived?.();
-        announceSuccess(t('catalog.editing.archivedToast', { name: entityName }));
+        announceSuccess(t('common.editing.archivedToast', { name: entityName }));
       },
     });
   }
@@ -62,9 +62,9 @@ export function ArchiveButton({
       {isConfirming && (
         <ConfirmDialog
           isDestructive
-          title={t('catalog.editing.archiveTitle', { name: entityName })}
+          title={t('common.editing.archiveTitle', { name: entityName })}
           message={message}
-          confirmLabel={t('catalog.editing.archive')}
+          confirmLabel={t('common.editing.archive')}
           isLoading={mutation.isPending}
           error={mutation.error?.message}
           onConfirm={archiveEntity}

@@ -10,6 +10,6 @@ export function OfflineNotice() {
 
   if (isOnline) return null;
   return (
-    <Banner tone="warning" icon="cloud-offline-outline" message={t('catalog.editing.offline')} />
+    <Banner tone="warning" icon="cloud-offline-outline" message={t('common.editing.offline')} />
   );
 }

@@ -21,7 +21,7 @@ export function RestoreButton({ entityName, mutation, variant = 'text' }: Restor
 
   function restoreEntity() {
     mutation.mutate(false, {
-      onSuccess: () => announceSuccess(t('catalog.editing.restoredToast', { name: entityName })),
+      onSuccess: () => announceSuccess(t('common.editing.restoredToast', { name: entityName })),
       onError: ({ message }) => showToast({ tone: 'error', message }),
     });
   }
@@ -29,8 +29,8 @@ export function RestoreButton({ entityName, mutation, variant = 'text' }: Restor
   return (
     <Button
       variant={variant}
-      label={t('catalog.editing.restore')}
-      accessibilityLabel={t('catalog.editing.restoreNamed', { name: entityName })}
+      label={t('common.editing.restore')}
+      accessibilityLabel={t('common.editing.restoreNamed', { name: entityName })}
       isLoading={mutation.isPending}
       disabled={!isOnline}
       onPress={restoreEntity}

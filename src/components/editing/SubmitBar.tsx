@@ -1,9 +1,9 @@
-import { SubmitErrorBanner } from '@/components/auth/SubmitErrorBanner';
 import { Button } from '@/components/ui';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { ApiError } from '@/services/api/ApiError';
 
 import { OfflineNotice } from './OfflineNotice';
+import { SubmitErrorBanner } from './SubmitErrorBanner';
 
 interface SubmitBarProps {
   label: string;

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { FirstUseState } from '@/components/dashboard/FirstUseState';
+import { FirstUseState } from '@/components/catalog/FirstUseState';
 import { Button, EmptyState } from '@/components/ui';
 import { useSelectedLocation } from '@/context/SelectedLocationContext';
 import { useIsAllowed } from '@/hooks/useIsAllowed';

@@ -42,7 +42,7 @@ export function LocationSheet({ location, onClose }: LocationSheetProps) {
   const submission = useFormSubmit(form, useSaveLocation(location?.id), ({ name }) => {
     onClose();
     announceSuccess(
-      t(location ? 'catalog.editing.savedToast' : 'catalog.editing.addedToast', { name }),
+      t(location ? 'common.editing.savedToast' : 'common.editing.addedToast', { name }),
     );
   });
   const typeOptions = zLocationType.options.map((type) => ({

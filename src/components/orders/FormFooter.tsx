@@ -1,8 +1,8 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SubmitErrorBanner } from '@/components/auth/SubmitErrorBanner';
 import { OfflineNotice } from '@/components/editing/OfflineNotice';
+import { SubmitErrorBanner } from '@/components/editing/SubmitErrorBanner';
 import { Row, useLayout } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useIsOnline } from '@/hooks/useIsOnline';

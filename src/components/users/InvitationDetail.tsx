@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SubmitErrorBanner } from '@/components/auth/SubmitErrorBanner';
 import { OfflineNotice } from '@/components/editing/OfflineNotice';
+import { SubmitErrorBanner } from '@/components/editing/SubmitErrorBanner';
 import { useAnnounceSuccess } from '@/components/editing/useAnnounceSuccess';
 import { Banner, Button, ConfirmDialog, Row, Sheet, Text } from '@/components/ui';
 import { useFormatters } from '@/hooks/useFormatters';

@@ -3,8 +3,8 @@ import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 
-import { SubmitErrorBanner } from '@/components/auth/SubmitErrorBanner';
 import { OfflineNotice } from '@/components/editing/OfflineNotice';
+import { SubmitErrorBanner } from '@/components/editing/SubmitErrorBanner';
 import { useAnnounceSuccess } from '@/components/editing/useAnnounceSuccess';
 import { Banner, Button, ConfirmDialog, FormSwitchRow, Row, useLayout } from '@/components/ui';
 import { useIsOnline } from '@/hooks/useIsOnline';

@@ -49,7 +49,7 @@ export function VendorForm({ vendor, ...header }: VendorFormProps) {
     allowLeaving();
     openVendor(id);
     announceSuccess(
-      t(vendor ? 'catalog.editing.savedToast' : 'catalog.editing.addedToast', { name }),
+      t(vendor ? 'common.editing.savedToast' : 'common.editing.addedToast', { name }),
     );
   });
 

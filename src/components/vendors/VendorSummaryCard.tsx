@@ -30,7 +30,7 @@ export function VendorSummaryCard({ vendor }: { vendor: Vendor }) {
           {contactName ? <Text color="secondary">{contactName}</Text> : null}
           {archived && (
             <Row>
-              <StatusBadge label={t('catalog.editing.archived')} tone="gray" />
+              <StatusBadge label={t('common.editing.archived')} tone="gray" />
             </Row>
           )}
         </Column>

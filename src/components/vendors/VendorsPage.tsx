@@ -43,7 +43,7 @@ export function VendorsPage() {
           onPress={() => setFilters({ ...filters, archived: undefined })}
         />
         <FilterChip
-          label={t('catalog.editing.archived')}
+          label={t('common.editing.archived')}
           isSelected={filters.archived === true}
           onPress={() => setFilters({ ...filters, archived: true })}
         />

@@ -31,7 +31,7 @@ export function CategorySheet({ category, onSaved, onClose }: CategorySheetProps
     onSaved?.(saved);
     onClose();
     announceSuccess(
-      t(category ? 'catalog.editing.savedToast' : 'catalog.editing.addedToast', {
+      t(category ? 'common.editing.savedToast' : 'common.editing.addedToast', {
         name: saved.name,
       }),
     );

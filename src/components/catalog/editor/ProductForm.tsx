@@ -35,7 +35,7 @@ export function ProductForm({ title, product, initialValues }: ProductFormProps)
     allowLeaving();
     router.dismissTo({ pathname: '/catalog', params: { productId: id } });
     announceSuccess(
-      t(product ? 'catalog.editing.savedToast' : 'catalog.editing.addedToast', { name }),
+      t(product ? 'common.editing.savedToast' : 'common.editing.addedToast', { name }),
     );
   });
   const { errors } = form.formState;

@@ -25,8 +25,8 @@ export function RemovedVariantsCard({ variants, onRestore }: RemovedVariantsCard
               trailing={
                 <Button
                   variant="text"
-                  label={t('catalog.editing.restore')}
-                  accessibilityLabel={t('catalog.editing.restoreNamed', { name })}
+                  label={t('common.editing.restore')}
+                  accessibilityLabel={t('common.editing.restoreNamed', { name })}
                   onPress={() => onRestore(variant)}
                 />
               }

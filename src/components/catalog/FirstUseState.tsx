@@ -13,27 +13,27 @@ export function FirstUseState() {
     return (
       <EmptyState
         icon="cube-outline"
-        title={t('dashboard.firstUse.readOnlyTitle')}
-        message={t('dashboard.firstUse.readOnlyMessage')}
+        title={t('catalog.firstUse.readOnlyTitle')}
+        message={t('catalog.firstUse.readOnlyMessage')}
       />
     );
   }
   return (
     <EmptyState
       icon="cube-outline"
-      title={t('dashboard.firstUse.title')}
-      message={t('dashboard.firstUse.message')}
+      title={t('catalog.firstUse.title')}
+      message={t('catalog.firstUse.message')}
     >
       <Button
         icon="add"
-        label={t('dashboard.firstUse.addProduct')}
+        label={t('catalog.firstUse.addProduct')}
         onPress={() => router.navigate('/catalog/new', { withAnchor: true })}
       />
       {canImport && (
         <Button
           variant="secondary"
           icon="document-attach-outline"
-          label={t('dashboard.firstUse.importSpreadsheet')}
+          label={t('catalog.firstUse.importSpreadsheet')}
           onPress={() => router.navigate('/catalog/import', { withAnchor: true })}
         />
       )}
