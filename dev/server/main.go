@@ -71,6 +71,7 @@ func runServer() error {
 			return errors.Join(err, app.Close())
 		}
 	}
+	go postgres.KeepStatisticsCurrent(ctx, app.Database, logger)
 	app.Handler = addFakeRoutes(app.Handler, fakes)
 	return errors.Join(app.Run(ctx), app.Close())
 }
