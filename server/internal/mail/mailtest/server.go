@@ -2,6 +2,7 @@
 package mailtest
 
 import (
+	"bytes"
 	"context"
 	"fmt"
 	"io"
@@ -133,6 +134,13 @@ func parseMessage(reader io.Reader) (mail.Message, error) {
 		} else {
 			message.Text = string(content)
 		}
+	}
+	for _, file := range parsed.GetAttachments() {
+		var content bytes.Buffer
+		if _, err := file.Writer(&content); err != nil {
+			return mail.Message{}, fmt.Errorf("read attachment %s: %w", file.Name, err)
+		}
+		message.Attachments = append(message.Attachments, mail.Attachment{Name: file.Name, Content: content.Bytes()})
 	}
 	return message, nil
 }
