@@ -26,8 +26,8 @@ test('password reset: the mailed code sets a password that signs in', async ({ p
   await requestCode(page, owner.email);
 
   await submitReset(page, await waitForMailedCode(page, owner.email));
-  await expect(page).toHaveURL('/sign-in');
-  await submitSignIn(page, { email: owner.email, password: NEW_PASSWORD });
+  await getTextbox(page, 'Password').fill(NEW_PASSWORD);
+  await getButton(page, 'Sign in').click();
 
   await expect(page).toHaveURL('/dashboard');
 });

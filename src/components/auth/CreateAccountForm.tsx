@@ -1,7 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
+import { useEffect } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { SubmitErrorBanner } from '@/components/editing/SubmitErrorBanner';
 import { Button, FormTextField } from '@/components/ui';
 import { useSignUp } from '@/hooks/useAccount';
 import { useFormSubmit } from '@/hooks/useFormSubmit';
@@ -9,19 +11,25 @@ import { zSignUpInput } from '@/services/api/generated/zod.gen';
 
 import { EMAIL_INPUT_PROPS } from './emailInputProps';
 import { NewPasswordField } from './NewPasswordField';
-import { SubmitErrorBanner } from './SubmitErrorBanner';
 
-export function CreateAccountForm() {
+interface CreateAccountFormProps {
+  defaultEmail?: string;
+  onEmailChange?: (email: string) => void;
+}
+
+export function CreateAccountForm({ defaultEmail = '', onEmailChange }: CreateAccountFormProps) {
   const { t } = useTranslation();
   const form = useForm({
     resolver: zodResolver(zSignUpInput),
-    defaultValues: { displayName: '', email: '', password: '' },
+    defaultValues: { displayName: '', email: defaultEmail, password: '' },
   });
   const { submitForm, submitError, isSubmitting } = useFormSubmit(form, useSignUp());
+  const email = useWatch({ control: form.control, name: 'email' });
+
+  useEffect(() => onEmailChange?.(email), [email, onEmailChange]);
 
   return (
     <>
-      <SubmitErrorBanner error={submitError} onRetry={submitForm} />
       <FormTextField
         control={form.control}
         name="displayName"
@@ -45,6 +53,7 @@ export function CreateAccountForm() {
         label={t('auth.password')}
         onSubmitEditing={submitForm}
       />
+      <SubmitErrorBanner error={submitError} onRetry={submitForm} />
       <Button
         label={t('auth.createAccount.submit')}
         isLoading={isSubmitting}

@@ -21,6 +21,15 @@ it('continues from sign-in to the code', async () => {
   expect(await screen.findByLabelText('Invitation code')).toBeOnTheScreen();
 });
 
+it('keeps the typed address when switching to sign-in', async () => {
+  const { user } = renderApp('/join', { isSignedIn: false });
+  await user.paste(await screen.findByLabelText('Email'), 'dana@example.com');
+
+  await user.press(screen.getByRole('radio', { name: 'I have an account' }));
+
+  expect(screen.getByLabelText('Email')).toHaveDisplayValue('dana@example.com');
+});
+
 it("leads from Create organization to the new member's home screen", async () => {
   const app = renderApp('/', { rows: buildRows() });
 

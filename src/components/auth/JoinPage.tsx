@@ -28,6 +28,8 @@ export function JoinPage() {
 function AccountStep() {
   const { t } = useTranslation();
   const [accountType, setAccountType] = useState<(typeof ACCOUNT_TYPES)[number]>('newAccount');
+  // Someone who learns that their address has an account switches to signing in with it.
+  const [email, setEmail] = useState('');
   return (
     <BrandPage
       icon="people-outline"
@@ -41,7 +43,11 @@ function AccountStep() {
         value={accountType}
         onChange={setAccountType}
       />
-      {accountType === 'newAccount' ? <CreateAccountForm /> : <SignInForm />}
+      {accountType === 'newAccount' ? (
+        <CreateAccountForm defaultEmail={email} onEmailChange={setEmail} />
+      ) : (
+        <SignInForm defaultEmail={email} />
+      )}
     </BrandPage>
   );
 }

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { SubmitErrorBanner } from '@/components/editing/SubmitErrorBanner';
 import { Banner, Button, Column, FormTextField, Row } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useSession } from '@/context/SessionContext';
@@ -13,7 +14,6 @@ import { zSignInInput } from '@/services/api/generated/zod.gen';
 
 import { EMAIL_INPUT_PROPS } from './emailInputProps';
 import { LeaveOrganizationOffer } from './LeaveOrganizationOffer';
-import { SubmitErrorBanner } from './SubmitErrorBanner';
 
 interface SignInFormProps {
   defaultEmail?: string;
@@ -39,10 +39,6 @@ export function SignInForm({ defaultEmail = '', secondaryLink }: SignInFormProps
   return (
     <>
       {signOutReason && !submitError ? <Banner tone="warning" message={signOutReason} /> : null}
-      <SubmitErrorBanner error={submitError} onRetry={submitForm} />
-      {submitError?.code === 'member_deactivated' && mutation.variables && (
-        <LeaveOrganizationOffer credentials={mutation.variables} />
-      )}
       <FormTextField
         {...EMAIL_INPUT_PROPS}
         control={form.control}
@@ -59,6 +55,10 @@ export function SignInForm({ defaultEmail = '', secondaryLink }: SignInFormProps
         returnKeyType="go"
         onSubmitEditing={submitForm}
       />
+      <SubmitErrorBanner error={submitError} onRetry={submitForm} />
+      {submitError?.code === 'member_deactivated' && mutation.variables && (
+        <LeaveOrganizationOffer credentials={mutation.variables} />
+      )}
       <Column gap="sm">
         <Button label={t('auth.signIn.submit')} isLoading={isSubmitting} onPress={submitForm} />
         <Row gap="none" justify="space-between" wrap style={{ marginHorizontal: -spacing.sm }}>
