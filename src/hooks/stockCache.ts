@@ -1,4 +1,4 @@
-import type { InfiniteData, QueryClient } from '@tanstack/react-query';
+import { type InfiniteData, matchQuery, type Query, type QueryClient } from '@tanstack/react-query';
 
 import { ApiError } from '@/services/api/ApiError';
 import type { StockLevel, StockLevelPage } from '@/services/api/generated';
@@ -46,6 +46,20 @@ export function updateListedLevel(queryClient: QueryClient, level: StockLevel): 
       { updatedAt: state.isInvalidated ? 0 : state.dataUpdatedAt },
     );
   }
+}
+
+/**
+ * Whether `storeLevel` leaves `query` up to date, which saves refetching each page of a long list.
+ * A changed row can enter or leave a status filter, and a running fetch can restore the old row.
+ */
+export function isUpdatedByStoreLevel(query: Query): boolean {
+  const hasFilter = (filter: object) =>
+    matchQuery({ queryKey: [...STOCK_LIST_KEY, filter] }, query);
+  return (
+    matchQuery({ queryKey: STOCK_LIST_KEY, fetchStatus: 'idle' }, query) &&
+    !hasFilter({ lowStock: true }) &&
+    !hasFilter({ outOfStock: true })
+  );
 }
 
 /** Stores a row from a write's response. A replayed response never replaces a higher version. */

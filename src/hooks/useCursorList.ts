@@ -1,4 +1,5 @@
 import { keepPreviousData, type QueryKey, useInfiniteQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 import { useMemo } from 'react';
 
 import type { CursorPage } from '@/services/api/pagination';
@@ -13,13 +14,15 @@ interface CursorListOptions<Page> {
 
 /** An infinite query over a route that returns `{ items, nextCursor }`. */
 export function useCursorList<Page extends CursorPage<unknown>>(options: CursorListOptions<Page>) {
+  const isFocused = useIsFocused();
   const query = useInfiniteQuery({
     queryKey: options.queryKey,
     queryFn: async ({ pageParam, signal }) =>
       (await options.fetchPage({ cursor: pageParam, signal })).data,
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor || undefined,
-    enabled: options.enabled,
+    // A hidden page stays mounted. Its list refetches when it is shown again, not after each write.
+    enabled: isFocused && options.enabled !== false,
     placeholderData: options.keepsPreviousItems ? keepPreviousData : undefined,
   });
   const items: Page['items'] = useMemo(

@@ -8,7 +8,7 @@ import {
   undoStockMovement,
 } from '@/services/api/generated';
 
-import { getConflictingLevel, storeLevel } from './stockCache';
+import { getConflictingLevel, isUpdatedByStoreLevel, storeLevel } from './stockCache';
 
 const STOCK_WRITE_KEY = ['stock', 'write'];
 
@@ -19,6 +19,7 @@ function useStockMutation<Variables>(
   const queryClient = useQueryClient();
   return useMutation({
     mutationKey: STOCK_WRITE_KEY,
+    meta: { isQueryUpdated: isUpdatedByStoreLevel },
     mutationFn: async (variables: Variables) => (await sendRequest(variables)).data,
     onSuccess: (level) => storeLevel(queryClient, level),
     onError(error) {

@@ -1,4 +1,4 @@
-import { MutationCache, QueryClient } from '@tanstack/react-query';
+import { MutationCache, type Query, QueryClient } from '@tanstack/react-query';
 
 import type { ApiError } from './ApiError';
 
@@ -8,6 +8,8 @@ declare module '@tanstack/react-query' {
     mutationMeta: {
       /** Set on a mutation that changes nothing that a query reads. */
       skipsInvalidation?: boolean;
+      /** Selects the queries that the mutation's `onSuccess` has brought up to date. */
+      isQueryUpdated?: (query: Query) => boolean;
     };
   }
 }
@@ -24,10 +26,16 @@ export function createQueryClient(): QueryClient {
     },
     mutationCache: new MutationCache({
       // One write can change stock, alerts, totals and activity, so every query is invalidated.
-      // Only mounted queries refetch. A 409 means that the cached data is out of date too.
-      onSettled(_data, error, _variables, _result, mutation) {
-        const isCacheStale = error === null || error.status === 409;
-        if (isCacheStale && !mutation.meta?.skipsInvalidation) void queryClient.invalidateQueries();
+      // A 409 means that the cached data is out of date too.
+      onSettled(_data, error, _variables, _result, { meta }) {
+        if (meta?.skipsInvalidation) return;
+        if (error === null) {
+          void queryClient.invalidateQueries({
+            predicate: (query) => !meta?.isQueryUpdated?.(query),
+          });
+        } else if (error.status === 409) {
+          void queryClient.invalidateQueries();
+        }
       },
     }),
   });
