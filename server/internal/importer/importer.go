@@ -35,11 +35,8 @@ type UploadInput struct {
 	Options  Options
 }
 
-// CreateImport stores a readable file and returns its preview. It also deletes expired uploads.
+// CreateImport stores a readable file and returns its preview.
 func CreateImport(ctx context.Context, db *database.Database, actor authorization.Actor, input UploadInput) (*Preview, error) {
-	if err := DeleteExpiredUploads(ctx, db); err != nil {
-		return nil, err
-	}
 	return database.RunInTransaction(ctx, db, func(tx *database.Transaction) (*Preview, error) {
 		stored := &upload{
 			ID: model.NewID(), OrgID: actor.OrgID, MemberID: actor.MemberID, CreatedAt: tx.Now,

@@ -40,7 +40,7 @@ func (upload) TableName() string { return "imports" }
 
 // DeleteExpiredUploads removes the files that were uploaded but not committed within uploadLifetime.
 func DeleteExpiredUploads(ctx context.Context, db *database.Database) error {
-	// SKIP LOCKED keeps one request from waiting for another that is deleting the same rows.
+	// SKIP LOCKED keeps the cleanup from waiting for an upload that is being committed.
 	err := db.Query(ctx).Exec(`DELETE FROM imports WHERE id IN (
 		SELECT id FROM imports WHERE committed_at IS NULL AND created_at <= ? FOR UPDATE SKIP LOCKED)`,
 		db.Now().Add(-uploadLifetime)).Error
