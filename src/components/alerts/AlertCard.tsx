@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
+import { useAnnounceSuccess } from '@/components/editing/useAnnounceSuccess';
 import { formatLevelName } from '@/components/inventory/stockLevelText';
 import { StockMeter } from '@/components/inventory/StockStatus';
 import { AddToDraftButton } from '@/components/orders/AddToDraftButton';
@@ -27,14 +28,21 @@ import { AlertHeading } from './AlertHeading';
 
 const MIN_WIDTH_FOR_ONE_LINE = 1100;
 
-export function AlertCard({ alert }: { alert: Alert }) {
+interface AlertCardProps {
+  alert: Alert;
+  isBesideDetail: boolean;
+  onOpen: (stockId: string) => void;
+}
+
+export function AlertCard({ alert, isBesideDetail, onOpen }: AlertCardProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatQuantity } = useFormatters();
   const { haptics } = useDeviceServices();
+  const announceSuccess = useAnnounceSuccess();
   const { hasLargeText } = useLayout();
   const { width } = useWindowDimensions();
-  const isOneLine = width >= MIN_WIDTH_FOR_ONE_LINE && !hasLargeText;
+  const isOneLine = width >= MIN_WIDTH_FOR_ONE_LINE && !hasLargeText && !isBesideDetail;
   const isOnline = useIsOnline();
   const dismissal = useDismissAlert();
 
@@ -44,8 +52,7 @@ export function AlertCard({ alert }: { alert: Alert }) {
   async function dismissAlert() {
     try {
       await dismissal.mutateAsync(alert.id);
-      haptics.notifySuccess();
-      showToast({ message: t('alerts.dismissed') });
+      announceSuccess(t('alerts.dismissed'));
     } catch (error) {
       haptics.notifyError();
       showToast({ tone: 'error', message: getErrorMessage(error) });
@@ -66,7 +73,7 @@ export function AlertCard({ alert }: { alert: Alert }) {
       >
         <View style={[styles.body, isOneLine && styles.oneLineBody]}>
           <Column flex={isOneLine ? 1 : undefined}>
-            <AlertHeading alert={alert} />
+            <AlertHeading alert={alert} onOpen={onOpen} />
           </Column>
           <Column gap="sm" style={[styles.quantity, isOneLine && styles.oneLineQuantity]}>
             <Row wrap justify="space-between" align="baseline" gap="xs">

@@ -1,29 +1,35 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { CategoryTile } from '@/components/catalog/CategoryTile';
-import { formatLevelName, joinDetails } from '@/components/inventory/stockLevelText';
+import { formatLevelName } from '@/components/inventory/stockLevelText';
 import { StockBadge } from '@/components/inventory/StockStatus';
-import { Column, Icon, Row, Text, Touchable } from '@/components/ui';
+import { Column, Icon, Row, Text, Touchable, useLayout } from '@/components/ui';
 import { radius, spacing } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useIsGranted } from '@/hooks/useIsGranted';
 import type { Alert } from '@/services/api/generated';
+import { joinDetails } from '@/utils/joinDetails';
 
-const MIN_WIDTH_WITH_TILE = 360;
+interface AlertHeadingProps {
+  alert: Alert;
+  onOpen: (stockId: string) => void;
+}
 
 /** Names the low item, and opens its stock detail when Inventory is granted. */
-export function AlertHeading({ alert: { stockLevel: level, raisedAt } }: { alert: Alert }) {
+export function AlertHeading({
+  alert: { stockLevel: level, raisedAt },
+  onOpen,
+}: AlertHeadingProps) {
   const { t } = useTranslation();
   const { formatTimestamp } = useFormatters();
-  const { width } = useWindowDimensions();
+  const { isSmallPhone } = useLayout();
   const isInventoryGranted = useIsGranted('inventory');
   const name = formatLevelName(level);
 
   const content = (
     <Row gap="md">
-      {width >= MIN_WIDTH_WITH_TILE && <CategoryTile categoryId={level.categoryId} />}
+      {!isSmallPhone && <CategoryTile categoryId={level.categoryId} />}
       <Column gap="none" flex={1}>
         <Text variant="bodyStrong">{name}</Text>
         <Text variant="secondary">
@@ -41,7 +47,7 @@ export function AlertHeading({ alert: { stockLevel: level, raisedAt } }: { alert
   return (
     <Touchable
       aria-label={t('alerts.openLabel', { name, location: level.locationName })}
-      onPress={() => router.navigate({ pathname: '/inventory', params: { stockId: level.id } })}
+      onPress={() => onOpen(level.id)}
       style={styles.link}
     >
       {content}

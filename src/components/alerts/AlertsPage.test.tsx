@@ -57,6 +57,16 @@ it('opens the stock detail', async () => {
   expect(await screen.findByLabelText('On hand: 9')).toBeOnTheScreen();
 });
 
+it('returns to the alerts from the stock detail', async () => {
+  const { user, getPathname } = renderApp('/alerts', { rows });
+  await user.press(await screen.findByRole('button', { name: /^View stock/ }));
+
+  await user.press(await screen.findByRole('button', { name: 'Back' }));
+
+  expect(getPathname()).toBe('/alerts');
+  expect(await findDismissButton()).toBeOnTheScreen();
+});
+
 it('does not link to the stock detail without the Inventory screen', async () => {
   const me = buildMe({ role: 'staff', screens: ['alerts'], homeScreen: 'alerts' });
   renderApp('/alerts', { rows: { ...rows, me } });

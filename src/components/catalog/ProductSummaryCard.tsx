@@ -5,6 +5,7 @@ import { useCategories } from '@/hooks/useCategories';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { Product, Variant } from '@/services/api/generated';
 import { formatItemName } from '@/utils/itemName';
+import { joinDetails } from '@/utils/joinDetails';
 
 import { CategoryTile } from './CategoryTile';
 import { ProductActions } from './ProductActions';
@@ -34,7 +35,7 @@ export function ProductSummaryCard({ product, variants }: ProductSummaryCardProp
             {formatItemName(product.name, onlyVariant?.name ?? '')}
           </Text>
           <Text variant="secondary">
-            {[onlyVariant?.sku, category?.name, product.unit].filter(Boolean).join(' · ')}
+            {joinDetails(onlyVariant?.sku, category?.name, product.unit)}
           </Text>
         </Column>
         {product.archived && <StatusBadge label={t('common.editing.archived')} tone="gray" />}

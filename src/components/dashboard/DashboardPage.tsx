@@ -27,8 +27,8 @@ function DashboardContent({ dashboard }: { dashboard: Dashboard }) {
         isStacked={!hasChart}
         main={
           <>
-            <TasksCard dashboard={dashboard} />
             <LocationTotalsCard locations={locations} transfers={dashboard.transfers} />
+            <TasksCard dashboard={dashboard} />
             {hasChart && <ValueShareCard shares={valueShares} />}
           </>
         }

@@ -1,45 +1,30 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import {
   createStylesHook,
   Icon,
   Row,
+  StatusBadge,
   Text,
   Touchable,
   useAppTheme,
+  useLayout,
   type IconName,
 } from '@/components/ui';
-import { radius, shadows, spacing, typography, type Tone } from '@/constants/theme';
+import { radius, shadows, spacing, type Tone } from '@/constants/theme';
 
-/** The advance of a bold tabular digit of Inter, in ems. */
-const DIGIT_WIDTH = 0.63;
-
-/** Shrinks the figure to fit on one line, since a wrapped or truncated amount would be misread. */
-function FittedFigure({ value }: { value: string }) {
-  const { fontScale } = useWindowDimensions();
-  const [width, setWidth] = useState(Infinity);
-  const preferredSize = typography.figureLarge.fontSize * fontScale;
-  const fontSize = Math.min(preferredSize, width / (value.length * DIGIT_WIDTH));
-  return (
-    <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || Infinity)}>
-      <Text
-        variant="figureLarge"
-        allowFontScaling={false}
-        style={{ fontSize, lineHeight: preferredSize * 1.3 }}
-      >
-        {value}
-      </Text>
-    </View>
-  );
-}
+import { FittedFigure } from './FittedFigure';
 
 interface SummaryTileProps {
   icon: IconName;
   tone: Tone;
   label: string;
+  /** Replaces `label` on a compact window, where a second line would misalign the figures. */
+  shortLabel?: string;
   value: string;
+  /** A red badge beside the figure. */
+  warning?: string;
   caption: string;
   /** A colored line under the caption. */
   highlight?: { text: string; tone: Tone };
@@ -51,18 +36,21 @@ export function SummaryTile({
   icon,
   tone,
   label,
+  shortLabel = label,
   value,
+  warning,
   caption,
   highlight,
   onPress,
 }: SummaryTileProps) {
   const { t } = useTranslation();
   const { tones } = useAppTheme();
+  const { isCompact } = useLayout();
   const styles = useStyles();
   const accessibilityLabel = t('dashboard.tiles.label', {
     label,
     value,
-    caption: highlight ? `${caption}. ${highlight.text}` : caption,
+    caption: [caption, highlight?.text, warning].filter(Boolean).join('. '),
   });
   const tileStyle = [styles.tile, { borderBottomColor: tones[tone].bright }];
   const content = (
@@ -70,11 +58,14 @@ export function SummaryTile({
       <Row style={styles.header}>
         <Icon name={icon} size={18} color={tone} />
         <Text variant="label" color="muted" style={styles.label}>
-          {label}
+          {isCompact ? shortLabel : label}
         </Text>
         {onPress && <Icon name="chevron-forward" size={14} color="secondary" />}
       </Row>
-      <FittedFigure value={value} />
+      <Row gap="xs">
+        <FittedFigure value={value} />
+        {warning && <StatusBadge tone="red" label={warning} />}
+      </Row>
       <Text variant="secondary">{caption}</Text>
       {highlight && (
         <Text variant="secondary" weight="semibold" color={highlight.tone}>

@@ -71,11 +71,12 @@ export function SummaryTiles({
         icon="receipt-outline"
         tone="amber"
         label={t('dashboard.tiles.openOrders')}
+        shortLabel={t('shell.shortNames.purchase_orders')}
         value={formatNumber(orders.openCount)}
         caption={joinCounts(orderCounts) || t('dashboard.tiles.noOrders')}
-        highlight={
+        warning={
           orders.overdueCount > 0
-            ? { tone: 'red', text: t('dashboard.tiles.overdue', { count: orders.overdueCount }) }
+            ? t('dashboard.tiles.overdue', { count: orders.overdueCount })
             : undefined
         }
         onPress={createLinkHandler(areOrdersGranted, '/orders?status=open')}
@@ -84,6 +85,7 @@ export function SummaryTiles({
         icon="swap-horizontal-outline"
         tone="indigo"
         label={t('dashboard.tiles.pendingTransfers')}
+        shortLabel={t('shell.shortNames.transfers')}
         value={formatNumber(transfers.pendingCount)}
         caption={joinCounts(transferCounts) || t('dashboard.tiles.noTransfers')}
         onPress={createLinkHandler(areTransfersGranted, '/transfers')}

@@ -73,7 +73,7 @@ function useTasks({ orders, transfers }: Dashboard): Task[] {
   return tasks;
 }
 
-/** Renders nothing when no task waits. Two columns keep a long list from hiding the stock totals. */
+/** Renders nothing when the member has no task. */
 export function TasksCard({ dashboard }: { dashboard: Dashboard }) {
   const { t } = useTranslation();
   const { isCompact, hasLargeText } = useLayout();

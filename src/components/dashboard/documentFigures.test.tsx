@@ -64,6 +64,14 @@ it('totals the stock in transit under the locations', async () => {
   expect(await screen.findByText('5 units · $72.50')).toBeOnTheScreen();
 });
 
+it('lists the stock by location before the tasks', async () => {
+  renderDashboard(busyDashboard);
+
+  const [firstTitle] = await screen.findAllByText(/^(Stock by location|Waiting for you)$/);
+
+  expect(firstTitle).toHaveTextContent('Stock by location');
+});
+
 it('shows neither tasks nor transit when there are none', async () => {
   renderDashboard(buildDashboard());
 

@@ -8,6 +8,7 @@ import type {
   ImportField,
   ImportKind,
 } from '@/services/api/generated';
+import { joinDetails } from '@/utils/joinDetails';
 
 import { FIELDS_BY_KIND } from './fields';
 
@@ -57,7 +58,7 @@ export function ColumnsCard({ kind, columns, disabled, onChange }: ColumnsCardPr
               onPress={disabled ? undefined : () => setEditedColumn(column)}
             >
               <Text variant="secondary" numberOfLines={1}>
-                {column.samples.join(' · ') || t('imports.columns.empty')}
+                {joinDetails(...column.samples) || t('imports.columns.empty')}
               </Text>
             </ListRow>
           );

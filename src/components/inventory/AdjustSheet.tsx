@@ -14,6 +14,7 @@ import {
 import { useFormatters } from '@/hooks/useFormatters';
 import { useAdjustStock } from '@/hooks/useStockMutations';
 import type { StockLevel } from '@/services/api/generated';
+import { joinDetails } from '@/utils/joinDetails';
 
 import {
   ADJUSTMENT_MODES,
@@ -26,7 +27,7 @@ import {
 } from './adjustmentForm';
 import { ChangePreview } from './ChangePreview';
 import { SheetFooter } from './SheetFooter';
-import { formatLevelName, joinDetails } from './stockLevelText';
+import { formatLevelName } from './stockLevelText';
 import { useAdjustmentUndo } from './useAdjustmentUndo';
 import { useStockLevelSubmit } from './useStockLevelSubmit';
 

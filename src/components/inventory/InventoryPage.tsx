@@ -5,11 +5,11 @@ import { useSelectedLocation } from '@/context/SelectedLocationContext';
 import { useIsAllowed } from '@/hooks/useIsAllowed';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useStockLevels, useStockTotals } from '@/hooks/useStock';
+import { joinDetails } from '@/utils/joinDetails';
 
 import { InventoryEmptyState } from './InventoryEmptyState';
 import { InventoryFilterBar } from './InventoryFilterBar';
 import { StockDetail } from './StockDetail';
-import { joinDetails } from './stockLevelText';
 import { StockRow } from './StockRow';
 import { useInventoryFilters } from './useInventoryFilters';
 import { useRecordUse } from './useRecordUse';

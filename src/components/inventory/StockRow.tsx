@@ -7,11 +7,11 @@ import { Column, ListRow, Row, SwipeRow, Text, useLayout } from '@/components/ui
 import { spacing } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { StockLevel } from '@/services/api/generated';
+import { joinDetails } from '@/utils/joinDetails';
 
-import { formatLevelName, joinDetails } from './stockLevelText';
+import { formatLevelName } from './stockLevelText';
 import { getStockStatus, StockBadge, StockMeter } from './StockStatus';
 
-const MIN_WIDTH_WITH_TILE = 360;
 const MIN_WIDTH_WITH_WIDE_PANE = 1100;
 const MAX_INLINE_DIGITS = 6;
 
@@ -36,9 +36,9 @@ export const StockRow = memo(function StockRow({
   const { t } = useTranslation();
   const { formatNumber, formatQuantity } = useFormatters();
   const { width } = useWindowDimensions();
-  const { isCompact, isExpanded } = useLayout();
+  const { isSmallPhone, isCompact, isExpanded } = useLayout();
   const isNarrowPane = isExpanded && width < MIN_WIDTH_WITH_WIDE_PANE;
-  const hasTile = width >= MIN_WIDTH_WITH_TILE && !isNarrowPane;
+  const hasTile = !isSmallPhone && !isNarrowPane;
   const isBadgeUnderName = isCompact || isNarrowPane;
 
   const name = formatLevelName(level);

@@ -8,8 +8,9 @@ import { useIsAllowed } from '@/hooks/useIsAllowed';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useIsSavingStock } from '@/hooks/useStockMutations';
 import type { StockLevel } from '@/services/api/generated';
+import { joinDetails } from '@/utils/joinDetails';
 
-import { formatLevelName, joinDetails } from './stockLevelText';
+import { formatLevelName } from './stockLevelText';
 import { StockBadge } from './StockStatus';
 
 interface StockSummaryCardProps {

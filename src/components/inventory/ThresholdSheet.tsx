@@ -7,11 +7,12 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useSetStockThreshold } from '@/hooks/useStockMutations';
 import type { StockLevel } from '@/services/api/generated';
 import { zSetStockThresholdInput } from '@/services/api/generated/zod.gen';
+import { joinDetails } from '@/utils/joinDetails';
 
 import { MAX_QUANTITY } from './adjustmentForm';
 import { ChangePreview } from './ChangePreview';
 import { SheetFooter } from './SheetFooter';
-import { formatLevelName, joinDetails } from './stockLevelText';
+import { formatLevelName } from './stockLevelText';
 import { useStockLevelSubmit } from './useStockLevelSubmit';
 
 const thresholdSchema = zSetStockThresholdInput.pick({ reorderThreshold: true });

@@ -7,11 +7,6 @@ export function formatLevelName({ productName, variantName }: StockLevel): strin
   return formatItemName(productName, variantName);
 }
 
-/** Joins the non-empty `parts` into one line of secondary text. */
-export function joinDetails(...parts: (string | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
-
 /** Names the fields that another write changed between two versions of a row. */
 export function describeConflict(before: StockLevel, after: StockLevel): string {
   const changes = (['onHand', 'reorderThreshold'] as const)

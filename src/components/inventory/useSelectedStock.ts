@@ -17,7 +17,7 @@ const closeDetail = () => router.setParams({ stockId: undefined });
 export function useSelectedStock() {
   const { stockId } = useLocalSearchParams<SelectionParams>();
   const { locationId } = useSelectedLocation();
-  // Unlike `router`, this addresses the inventory route even while another screen has the focus.
+  // Unlike `router`, this addresses the caller's route even while another screen has the focus.
   const navigation = useNavigation<{ setParams(params: SelectionParams): void }>();
   const previousLocationId = useRef(locationId);
 

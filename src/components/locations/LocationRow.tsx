@@ -5,6 +5,7 @@ import { type IconName, IconTile, ListRow } from '@/components/ui';
 import type { Tone } from '@/constants/theme';
 import { useSetLocationArchived } from '@/hooks/useLocationMutations';
 import type { Location, LocationType } from '@/services/api/generated';
+import { joinDetails } from '@/utils/joinDetails';
 
 const appearances: Record<LocationType, { icon: IconName; tone: Tone }> = {
   office: { icon: 'business-outline', tone: 'indigo' },
@@ -21,7 +22,7 @@ export function LocationRow({ location, onEdit }: { location: Location; onEdit: 
   return (
     <ListRow
       title={name}
-      subtitle={[t(`formats.locationTypes.${type}`), address].filter(Boolean).join(' · ')}
+      subtitle={joinDetails(t(`formats.locationTypes.${type}`), address)}
       leading={<IconTile icon={icon} tone={archived ? 'gray' : tone} />}
       trailing={archived && <RestoreButton entityName={name} mutation={mutation} />}
       hasChevron={!archived}

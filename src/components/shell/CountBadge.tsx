@@ -8,25 +8,41 @@ const MAX_DISPLAYED_COUNT = 99;
 interface CountBadgeProps {
   count: number;
   isUrgent?: boolean;
-  /** Pins a smaller badge to the top right corner of an icon. */
-  isOverlay?: boolean;
 }
 
-export function CountBadge({ count, isUrgent = false, isOverlay = false }: CountBadgeProps) {
+const formatCount = (count: number) =>
+  count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count;
+
+export function CountBadge({ count, isUrgent = false }: CountBadgeProps) {
   const { tones } = useAppTheme();
   if (count === 0) return null;
   const tone = isUrgent ? 'red' : 'gray';
-  const backgroundColor = isOverlay ? tones[tone].band : tones[tone].soft;
   return (
-    <View style={[styles.badge, isOverlay && styles.overlay, { backgroundColor }]}>
-      <Text
-        variant="caption"
-        color={isOverlay ? 'onBand' : tone}
-        maxFontSizeMultiplier={isOverlay ? 1 : 1.4}
-        style={isOverlay && styles.overlayText}
-      >
-        {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
+    <View style={[styles.badge, { backgroundColor: tones[tone].soft }]}>
+      <Text variant="caption" color={tone} maxFontSizeMultiplier={1.4}>
+        {formatCount(count)}
       </Text>
+    </View>
+  );
+}
+
+/** A smaller badge at the top right corner of an icon that is centered in the parent. */
+export function IconBadge({ count, isUrgent = false }: CountBadgeProps) {
+  const { tones } = useAppTheme();
+  if (count === 0) return null;
+  return (
+    <View style={styles.corner}>
+      <View style={styles.iconOffset} />
+      <View style={[styles.iconBadge, { backgroundColor: tones[isUrgent ? 'red' : 'gray'].band }]}>
+        <Text
+          variant="caption"
+          color="onBand"
+          allowFontScaling={false}
+          style={styles.iconBadgeText}
+        >
+          {formatCount(count)}
+        </Text>
+      </View>
     </View>
   );
 }
@@ -39,13 +55,14 @@ const styles = StyleSheet.create({
     paddingVertical: 3,
     borderRadius: radius.pill,
   },
-  overlay: {
-    position: 'absolute',
-    top: -spacing.xs,
-    left: '52%',
-    minWidth: 18,
-    paddingHorizontal: 5,
-    paddingVertical: 1,
+  corner: { position: 'absolute', top: -5, left: '50%', right: 0, flexDirection: 'row' },
+  // It shrinks so that "99+" stays inside a narrow tab.
+  iconOffset: { width: 10, flexShrink: 1 },
+  iconBadge: {
+    minWidth: 16,
+    alignItems: 'center',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radius.pill,
   },
-  overlayText: { fontSize: 11 },
+  iconBadgeText: { fontSize: 11, lineHeight: 16 },
 });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Text, Touchable, useAppTheme } from '@/components/ui';
 import { radius, sizes, spacing } from '@/constants/theme';
 
-import { CountBadge } from './CountBadge';
+import { CountBadge, IconBadge } from './CountBadge';
 import type { ScreenEntry } from './screenTable';
 
 export interface NavigationBarProps {
@@ -71,7 +71,7 @@ export function NavigationItem({
         <>
           <View style={styles.iconArea}>
             <Icon name={iconName} size={24} color={color} />
-            <CountBadge count={badgeCount} isUrgent={isUrgent} isOverlay />
+            <IconBadge count={badgeCount} isUrgent={isUrgent} />
           </View>
           <Text
             color={color}

@@ -33,12 +33,14 @@ export function PageHeader({ title, subtitle, onBack, actions }: PageHeaderProps
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isOnline = useIsOnline();
-  const { gutter, isCompact, hasLargeText } = useLayout();
+  const { gutter, isSmallPhone, isCompact, hasLargeText } = useLayout();
   const horizontalPadding = { paddingLeft: gutter, paddingRight: gutter + insets.right };
   const paddingTop = Math.max(insets.top, isCompact ? spacing.xs : spacing.md) + spacing.md;
   return (
     <View>
-      <View style={[styles.band, horizontalPadding, { paddingTop }]}>
+      <View
+        style={[styles.band, isSmallPhone && styles.denseBand, horizontalPadding, { paddingTop }]}
+      >
         <View style={[styles.lead, hasLargeText && styles.wideLead]}>
           {onBack && (
             <View style={styles.back}>
@@ -72,7 +74,9 @@ export function PageHeader({ title, subtitle, onBack, actions }: PageHeaderProps
             ) : null}
           </View>
         </View>
-        {actions ? <View style={styles.actions}>{actions}</View> : null}
+        {actions ? (
+          <View style={[styles.actions, isSmallPhone && styles.denseActions]}>{actions}</View>
+        ) : null}
       </View>
       {!isOnline && (
         <View
@@ -116,6 +120,9 @@ const useStyles = createStylesHook(({ palette, section }) => ({
     alignItems: 'center',
     gap: spacing.sm,
   },
+  // Three icon buttons then fit beside the title at a width of 320.
+  denseBand: { gap: spacing.sm },
+  denseActions: { gap: spacing.xs },
   offlineStrip: {
     flexDirection: 'row',
     alignItems: 'center',

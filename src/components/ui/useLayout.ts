@@ -3,11 +3,14 @@ import { useWindowDimensions } from 'react-native';
 import { breakpoints, spacing } from '@/constants/theme';
 
 const LARGE_FONT_SCALE = 1.3;
+const SMALL_PHONE_WIDTH = 360;
 
 export function useLayout() {
   const { width, fontScale } = useWindowDimensions();
   const isCompact = width < breakpoints.medium;
   return {
+    /** Decoration gives way to content. */
+    isSmallPhone: width < SMALL_PHONE_WIDTH,
     /** Bottom tabs and bottom sheets. */
     isCompact,
     /** Sidebar, and list beside detail. */

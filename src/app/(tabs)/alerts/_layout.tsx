@@ -1,0 +1,3 @@
+export { SectionStack as default } from '@/components/shell/SectionStack';
+
+export const unstable_settings = { anchor: 'index' };
