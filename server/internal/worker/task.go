@@ -33,18 +33,34 @@ func isFailure(err error) bool {
 // enqueueCommitted creates a task for each row as its transaction commits.
 func (w *Worker) enqueueCommitted(ctx context.Context, client *asynq.Client) {
 	committed := w.options.Database.CommittedDeliveries()
+	ticker := time.NewTicker(w.options.PollInterval)
+	defer ticker.Stop()
+	// An existing task may have finished reading before the commit, so a conflict is retried until that task ends.
+	var conflicts []database.Delivery
 	for {
 		select {
 		case <-ctx.Done():
 			return
+		case <-ticker.C:
+			conflicts = w.enqueueAll(ctx, client, conflicts)
 		case first := <-committed:
 			// A burst repeats one id many times, and needs only one round trip to Redis for it.
 			buffered, _, _, _ := lo.Buffer(committed, len(committed))
-			for _, delivery := range lo.Uniq(append([]database.Delivery{first}, buffered...)) {
-				w.logFailure(ctx, "enqueue failed", w.enqueueDelivery(ctx, client, delivery))
-			}
+			conflicts = lo.Union(conflicts, w.enqueueAll(ctx, client, lo.Uniq(append([]database.Delivery{first}, buffered...))))
 		}
 	}
+}
+
+// enqueueAll returns the deliveries that already have a task.
+func (w *Worker) enqueueAll(ctx context.Context, client *asynq.Client, deliveries []database.Delivery) (conflicts []database.Delivery) {
+	for _, delivery := range deliveries {
+		if err := w.enqueueDelivery(ctx, client, delivery); errors.Is(err, asynq.ErrTaskIDConflict) {
+			conflicts = append(conflicts, delivery)
+		} else {
+			w.logFailure(ctx, "enqueue failed", err)
+		}
+	}
+	return conflicts
 }
 
 // enqueuePending creates the tasks that were lost to a crash or an outage of Redis.
@@ -60,20 +76,21 @@ func (w *Worker) enqueueOutbox(ctx context.Context, client *asynq.Client, kind s
 		return err
 	}
 	for _, id := range ids {
-		if err := w.enqueueDelivery(ctx, client, database.Delivery{Kind: kind, ID: id}); err != nil {
+		err := w.enqueueDelivery(ctx, client, database.Delivery{Kind: kind, ID: id})
+		if err != nil && !errors.Is(err, asynq.ErrTaskIDConflict) {
 			return err
 		}
 	}
 	return nil
 }
 
-// enqueueDelivery leaves an existing task of the row as it is, so a scan does not shorten its backoff.
+// enqueueDelivery returns asynq.ErrTaskIDConflict when the row has a task, so a scan does not shorten its backoff.
 func (w *Worker) enqueueDelivery(ctx context.Context, client *asynq.Client, delivery database.Delivery) error {
 	taskID := delivery.Kind + ":" + delivery.ID.String()
 	// Retries are unlimited because asynq archives an exhausted task under its id, which would block the row.
 	_, err := client.EnqueueContext(ctx, asynq.NewTask(delivery.Kind, delivery.ID[:]),
 		asynq.TaskID(taskID), asynq.Queue(w.getQueueName(delivery.Kind)), asynq.MaxRetry(math.MaxInt32), asynq.Timeout(deliveryTimeout))
-	if err != nil && !errors.Is(err, asynq.ErrTaskIDConflict) {
+	if err != nil {
 		return fmt.Errorf("enqueue task %s: %w", taskID, err)
 	}
 	return nil
