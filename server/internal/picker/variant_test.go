@@ -105,3 +105,15 @@ func TestPickerShowsVendorItemsAndLastPriceFromAnyVendor(t *testing.T) {
 	assert.Equal(t, 10, option.VendorItems[0].PackSize)
 	assert.Equal(t, "2.25", option.LastPrice.PackPrice.String())
 }
+
+func TestLastPriceComesOnlyFromOwnLocations(t *testing.T) {
+	f := testfixture.New(t)
+	f.MustReceiveDelivery(f.PlaceOrder(testfixture.BuildOrderLine(f.CreateItem(testfixture.Item{}), 1, "2.25")), 1)
+	vendor, err := vendors.CreateVendor(f.Ctx, f.DB, f.Owner.Actor, vendors.Input{Name: "Midwest"})
+	require.NoError(t, err)
+	grants := model.Grants{Role: model.RoleStaff, LocationIDs: model.UUIDArray{f.LocationID}, Screens: []model.Screen{model.ScreenPurchaseOrders}}
+	query := picker.Query{VendorID: &vendor.ID}
+
+	assert.NotNil(t, listOptions(f, f.CreateMember("Lee", grants), query)[0].LastPrice)
+	assert.Nil(t, listOptions(f, createStaffWithScreen(f, model.ScreenPurchaseOrders), query)[0].LastPrice)
+}

@@ -21,7 +21,7 @@ type LastPrice struct {
 	ReceivedAt time.Time
 }
 
-// FindLastPrices maps each of variantIDs that has ever been delivered to its last price.
+// FindLastPrices maps each of variantIDs that was ever delivered to one of the actor's locations to its last price there.
 func FindLastPrices(query *gorm.DB, actor authorization.Actor, variantIDs []uuid.UUID) (map[uuid.UUID]*LastPrice, error) {
 	// With a join for the vendor, a plan made for few orders repeats the lateral search for every order.
 	prices, err := database.FindAll[*LastPrice](query.Raw(`
@@ -31,7 +31,8 @@ func FindLastPrices(query *gorm.DB, actor authorization.Actor, variantIDs []uuid
 		CROSS JOIN LATERAL (
 			SELECT * FROM order_lines
 			WHERE variant_id = requested.variant_id AND org_id = ? AND received_at IS NOT NULL AND qty_received > 0
-			ORDER BY received_at DESC LIMIT 1) AS line`, model.UUIDArray(variantIDs), actor.OrgID))
+				AND (? OR (SELECT location_id FROM purchase_orders WHERE id = order_lines.order_id) = ANY(?))
+			ORDER BY received_at DESC LIMIT 1) AS line`, model.UUIDArray(variantIDs), actor.OrgID, actor.IsOwner(), actor.LocationIDs))
 	return lo.KeyBy(prices, func(price *LastPrice) uuid.UUID { return price.VariantID }), err
 }
 
