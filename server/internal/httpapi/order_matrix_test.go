@@ -58,7 +58,7 @@ func (c matrixCell) verifyActions(t *testing.T, rules []actionRule) {
 			assert.NotEmpty(t, refusal.Message, label)
 		case !slices.Contains(rule.from, c.status):
 			refusal := testfixture.DecodeResponse[generated.Error](t, document.sendAction(c.user, rule.action), http.StatusConflict)
-			assert.Regexp(t, `^(PO|TR)-\d{6} is [a-z ]+, so it can't be [a-z]+\.$`, refusal.Message, label)
+			assert.Regexp(t, `^(PO|TR)-\d{6} is (already [a-z ]+|[a-z ]+, so it can't be [a-z]+)\.$`, refusal.Message, label)
 		default:
 			expectedActions = append(expectedActions, rule.action)
 		}

@@ -77,3 +77,12 @@ func TestExpectedDateCanBeCleared(t *testing.T) {
 	assert.Nil(t, updated.ExpectedDate)
 	assert.Equal(t, "2027-03-01", f.GetLatestActivityEntry(model.EntityPurchaseOrder).Before["expectedDate"])
 }
+
+func TestRepeatedApprovalSaysThatOrderIsAlreadyApproved(t *testing.T) {
+	f := newFixture(t)
+	order := f.CreateOrderInStatus(f.Owner, model.OrderApproved, purchasing.OrderInput{})
+
+	_, err := purchasing.ApproveOrder(f.Ctx, f.DB, f.Owner.Actor, purchasing.Target{OrderID: order.ID})
+
+	assert.ErrorContains(t, err, "PO-000001 is already approved.")
+}

@@ -93,11 +93,16 @@ func (t Transition[D]) check(actor authorization.Actor, document D) error {
 		}
 	}
 	if header := document.GetDocument(); !slices.Contains(t.From, header.Status) {
-		return ErrWrongStatus.
-			WithMessage(fmt.Sprintf("%s is %s, so it can't be %s.", header.RefNo, describeStatus(header.Status), t.PastTense)).
-			WithDetail("status", header.Status)
+		return ErrWrongStatus.WithMessage(t.describeWrongStatus(header)).WithDetail("status", header.Status)
 	}
 	return nil
+}
+
+func (t Transition[D]) describeWrongStatus(header *model.Document) string {
+	if header.Status == t.To {
+		return fmt.Sprintf("%s is already %s.", header.RefNo, describeStatus(header.Status))
+	}
+	return fmt.Sprintf("%s is %s, so it can't be %s.", header.RefNo, describeStatus(header.Status), t.PastTense)
 }
 
 func describeStatus(status model.DocumentStatus) string {
