@@ -2,8 +2,11 @@ package demo
 
 import (
 	"context"
+	"fmt"
+	"net/url"
 
 	"parwell.app/server/internal/accounting"
+	"parwell.app/server/internal/database"
 	"parwell.app/server/internal/model"
 )
 
@@ -22,4 +25,15 @@ func (s *seeder) connectAccounting(ctx context.Context) error {
 		s.actorsByEmail[email] = actor
 	}
 	return nil
+}
+
+// updateEndpointPort keeps the demo connected to the fake when the server starts on another port.
+// An endpoint with another host or path was entered by hand, and stays.
+func updateEndpointPort(tx *database.Transaction, endpoint string) error {
+	parsed, err := url.Parse(endpoint)
+	if err != nil {
+		return fmt.Errorf("parse accounting endpoint %q: %w", endpoint, err)
+	}
+	pattern := parsed.Scheme + "://" + parsed.Hostname() + ":%" + parsed.Path
+	return tx.Exec("UPDATE organizations SET accounting_endpoint = ? WHERE accounting_endpoint LIKE ?", endpoint, pattern).Error
 }

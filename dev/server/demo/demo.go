@@ -57,8 +57,11 @@ func Seed(ctx context.Context, app *application.Application, accountingEndpoint 
 			return err
 		}
 		ownerCount, err := database.CountRows(tx.Table("users").Where("email = ?", ownerEmail))
-		if err != nil || ownerCount > 0 {
+		if err != nil {
 			return err
+		}
+		if ownerCount > 0 {
+			return updateEndpointPort(tx, accountingEndpoint)
 		}
 		s := &seeder{
 			db: app.Database, accounts: app.Accounts, outbox: app.Mail, tx: tx, random: rand.New(rand.NewPCG(randomSeed, 0)),

@@ -14,7 +14,7 @@ import (
 )
 
 // accountingEndpoint is never called, since the test starts no worker.
-const accountingEndpoint = "https://accounting.invalid"
+const accountingEndpoint = "http://127.0.0.1:8080/dev/accounting/demo"
 
 // The subtests share one seed, which takes seconds.
 func TestSeed(t *testing.T) {
@@ -45,6 +45,10 @@ func TestSeed(t *testing.T) {
 		assert.Zero(t, countRows(t, "activity_entries", "at > ?", f.Clock.Now()))
 	})
 
+	t.Run("each recent removal takes one unit", func(t *testing.T) {
+		assert.Equal(t, len(recentRemovals), countRows(t, "stock_movements", "quantity = -1 AND at > ?", f.Clock.Now().Add(-recentActivityDuration)))
+	})
+
 	t.Run("there is an order and a transfer in every status", func(t *testing.T) {
 		assert.Equal(t, 9, countRows(t, "(SELECT DISTINCT status FROM purchase_orders) statuses", "true"))
 		assert.Equal(t, 6, countRows(t, "(SELECT DISTINCT status FROM transfers) statuses", "true"))
@@ -70,5 +74,13 @@ func TestSeed(t *testing.T) {
 		require.NoError(t, Seed(f.Ctx, f.App, accountingEndpoint, io.Discard))
 
 		assert.Equal(t, movementCount, f.CountRows("stock_movements"))
+	})
+
+	t.Run("a seed on another port moves the accounting endpoint", func(t *testing.T) {
+		const movedEndpoint = "http://127.0.0.1:9090/dev/accounting/demo"
+
+		require.NoError(t, Seed(f.Ctx, f.App, movedEndpoint, io.Discard))
+
+		assert.Equal(t, 1, countRows(t, "organizations", "accounting_endpoint = ?", movedEndpoint))
 	})
 }

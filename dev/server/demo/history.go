@@ -50,6 +50,9 @@ func (s *seeder) simulateWorkday(ctx context.Context, workday time.Time) error {
 	if err := s.recordUses(ctx); err != nil {
 		return err
 	}
+	if err := s.depleteScriptedLevels(ctx); err != nil {
+		return err
+	}
 	for _, clinic := range clinics {
 		if s.random.IntN(lossInterval) == 0 {
 			if err := s.recordLoss(ctx, clinic); err != nil {

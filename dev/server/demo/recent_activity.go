@@ -10,8 +10,12 @@ import (
 	"parwell.app/server/internal/model"
 )
 
-// recentActivityDuration, like every age within it, counts office hours only.
-const recentActivityDuration = 4 * time.Hour
+const (
+	// recentActivityDuration, like every age within it, counts office hours only.
+	recentActivityDuration = 4 * time.Hour
+	// depletionDayCount is the number of workdays over which the levels of recentRemovals are used up.
+	depletionDayCount = 10
+)
 
 // recentRemoval is a scripted removal that leaves a level at onHandAfter.
 type recentRemoval struct {
@@ -34,6 +38,28 @@ var recentRemovals = []recentRemoval{
 	{47 * time.Minute, northgateStaffEmail, northgate, "HYG-SLT", 0, model.ReasonUsed, ""},
 	{26 * time.Minute, staffEmail, downtown, "ANE-TOP-MNT", 1, model.ReasonUsed, ""},
 	{8 * time.Minute, staffEmail, downtown, "GLV-NIT-M", 7, model.ReasonUsed, ""},
+}
+
+// depleteScriptedLevels uses one workday's share of each level in recentRemovals, so that its removal takes one unit.
+func (s *seeder) depleteScriptedLevels(ctx context.Context) error {
+	remainingDayCount := workdayCount - s.dayIndex
+	if remainingDayCount > depletionDayCount {
+		return nil
+	}
+	for _, removal := range recentRemovals {
+		level, ok := s.findLevel(removal.locationName, removal.sku)
+		if !ok {
+			return fmt.Errorf("%s has no stock level of %s", removal.locationName, removal.sku)
+		}
+		level.isScripted = true
+		if quantity := (level.OnHand - removal.onHandAfter - 1) / remainingDayCount; quantity > 0 {
+			s.advanceClock(5 * time.Minute)
+			if err := s.adjustLevel(ctx, removal.email, level, -quantity, model.ReasonUsed, ""); err != nil {
+				return err
+			}
+		}
+	}
+	return nil
 }
 
 // recordRecentActivity runs the recent removals, orders and transfers in chronological order.

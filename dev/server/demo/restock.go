@@ -53,6 +53,6 @@ func (s *seeder) orderFromVendors(ctx context.Context, locationName string, line
 
 func (s *seeder) listShortfalls(locationName string) []plannedLine {
 	return lo.FilterMap(s.levelsByLocation[locationName], func(level *stockLevel, _ int) (plannedLine, bool) {
-		return plannedLine{sku: level.sku, quantity: targetFactor*level.ReorderThreshold - level.OnHand}, level.IsLow()
+		return plannedLine{sku: level.sku, quantity: targetFactor*level.ReorderThreshold - level.OnHand}, level.IsLow() && !level.isScripted
 	})
 }

@@ -16,6 +16,8 @@ import (
 type stockLevel struct {
 	model.StockLevel
 	sku string
+	// isScripted excludes the level from random use and from restocking.
+	isScripted bool
 }
 
 func (s *seeder) adjustLevel(ctx context.Context, email string, level *stockLevel, quantity int, reason model.MovementReason, note string) error {
@@ -46,9 +48,9 @@ func (s *seeder) findLevel(locationName, sku string) (*stockLevel, bool) {
 	return lo.Find(s.levelsByLocation[locationName], func(level *stockLevel) bool { return level.sku == sku })
 }
 
-// pickLevel returns a random level in stock at a location. Items with a high threshold are picked most often.
+// pickLevel returns a random unscripted level in stock at a location. Items with a high threshold are picked most often.
 func (s *seeder) pickLevel(locationName string) *stockLevel {
-	levels := lo.Filter(s.levelsByLocation[locationName], func(level *stockLevel, _ int) bool { return level.OnHand > 0 })
+	levels := lo.Filter(s.levelsByLocation[locationName], func(level *stockLevel, _ int) bool { return level.OnHand > 0 && !level.isScripted })
 	getWeight := func(level *stockLevel) int { return level.ReorderThreshold * level.ReorderThreshold }
 	remainingWeight := s.random.IntN(lo.SumBy(levels, getWeight))
 	level, _ := lo.Find(levels, func(level *stockLevel) bool {
