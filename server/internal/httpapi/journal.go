@@ -58,6 +58,7 @@ func presentJournalEntry(actor authorization.Actor, entry journal.EntryDetail) g
 		ID:            entry.ID,
 		SourceType:    generated.JournalSourceType(entry.SourceType),
 		SourceID:      entry.SourceID,
+		TransferID:    entry.TransferID,
 		Description:   entry.Description,
 		LocationNames: entry.LocationNames,
 		Lines: mapSlice(entry.Lines, func(line model.JournalLine) generated.JournalLine {

@@ -12,12 +12,15 @@ import (
 )
 
 const entryDetailColumns = `journal_entries.*,
-	ARRAY(SELECT name FROM locations WHERE id = ANY(journal_entries.location_ids) ORDER BY name) AS location_names`
+	ARRAY(SELECT name FROM locations WHERE id = ANY(journal_entries.location_ids) ORDER BY name) AS location_names,
+	(SELECT id FROM transfers WHERE id = journal_entries.source_id) AS transfer_id`
 
 // EntryDetail is a stored entry with the names of its locations.
 type EntryDetail struct {
 	model.JournalEntry
 	LocationNames model.TextArray[string]
+	// TransferID is set for a transfer's dispatch, and for the adjustment that writes off its loss.
+	TransferID *uuid.UUID
 }
 
 // Filter selects among the entries of the actor's locations. A zero field does not filter.

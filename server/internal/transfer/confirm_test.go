@@ -11,6 +11,7 @@ import (
 
 	"parwell.app/server/internal/apperror"
 	"parwell.app/server/internal/database"
+	"parwell.app/server/internal/journal"
 	"parwell.app/server/internal/model"
 	"parwell.app/server/internal/stock"
 	"parwell.app/server/internal/testfixture"
@@ -37,6 +38,18 @@ func TestShortfallIsCountedOnce(t *testing.T) {
 	require.NoError(t, err)
 	assert.Equal(t, balance{4, "16.00"}, f.getBalance(f.destination))
 	assert.Equal(t, []string{"adjustment: debit shrinkage, credit inventory 4.00"}, f.ListPostings()[1:])
+}
+
+func TestJournalEntryOfLossNamesItsTransfer(t *testing.T) {
+	f := newFixture(t)
+	detail, err := f.ConfirmLines(f.createTransfer(model.TransferInTransit, 5), 4)
+	require.NoError(t, err)
+
+	entries, err := journal.ListEntries(f.Ctx, f.DB, f.Owner.Actor, journal.Filter{LocationID: &f.destination.LocationID}, database.PageRequest{})
+
+	require.NoError(t, err)
+	require.Len(t, entries.Items, 1)
+	assert.Equal(t, &detail.ID, entries.Items[0].TransferID)
 }
 
 func TestShortfallPostsArrivalThenLoss(t *testing.T) {

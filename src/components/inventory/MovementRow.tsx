@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
+import { useSourceLink } from '@/components/documents/useSourceLink';
 import { Button, Column, Icon, ListRow, StatusBadge, Text } from '@/components/ui';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { StockMovement } from '@/services/api/generated';
+import { joinDetails } from '@/utils/joinDetails';
 
-import { joinDetails } from './stockLevelText';
 import { useAdjustmentUndo } from './useAdjustmentUndo';
-import { useSourceLink } from './useSourceLink';
 
 export function MovementRow({ movement }: { movement: StockMovement }) {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { joinDetails } from '@/components/inventory/stockLevelText';
+import { useSourceLink } from '@/components/documents/useSourceLink';
 import {
   Column,
   Icon,
@@ -16,8 +16,7 @@ import {
 import { radius, sizes, type Tone } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { JournalEntry, JournalSourceType, JournalSyncStatus } from '@/services/api/generated';
-
-import { useOpenSource } from './useOpenSource';
+import { joinDetails } from '@/utils/joinDetails';
 
 const MIN_WIDTH_WITH_TILE = 360;
 
@@ -40,9 +39,13 @@ export function EntryHeading({ entry }: { entry: JournalEntry }) {
   const { formatTime } = useFormatters();
   const { hasLargeText } = useLayout();
   const hasTile = useWindowDimensions().width >= MIN_WIDTH_WITH_TILE && !hasLargeText;
-  const openSource = useOpenSource(entry);
+  const { sourceType, transferId } = entry;
+  const isTransferLoss = sourceType === 'adjustment' && transferId !== undefined;
+  const openSource = useSourceLink(
+    isTransferLoss ? { sourceType: 'transfer', sourceId: transferId } : entry,
+  );
   const details = joinDetails(
-    t(`journal.sources.${entry.sourceType}`),
+    t(`journal.sources.${isTransferLoss ? 'transferLoss' : sourceType}`),
     entry.locationNames.join(', '),
     formatTime(entry.createdAt),
   );
@@ -51,7 +54,7 @@ export function EntryHeading({ entry }: { entry: JournalEntry }) {
 
   const content = (
     <Row gap="md" align="flex-start" style={styles.content}>
-      {hasTile && <IconTile {...sourceAppearances[entry.sourceType]} />}
+      {hasTile && <IconTile {...sourceAppearances[sourceType]} />}
       <Column gap="none" flex={1}>
         {hasLargeText && <Row>{badge}</Row>}
         <Row align="flex-start" justify="space-between">

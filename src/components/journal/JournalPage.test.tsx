@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildMe, createFakeApi } from '@dev/fake-api';
 import {
@@ -134,6 +134,19 @@ it('opens the order of a delivery', async () => {
   await user.press(await screen.findByRole('link', { name: /^PO-000123/ }));
 
   expect(getPathname()).toBe(`/orders/${entry.sourceId}`);
+});
+
+it('opens the transfer of a loss in transit', async () => {
+  const entry = buildJournalEntry({ sourceType: 'adjustment', description: 'TR-000045' });
+  const { user, api } = renderApp('/journal', {
+    rows: buildRows({ ...entry, transferId: entry.sourceId }),
+  });
+
+  await user.press(await screen.findByRole('link', { name: /^TR-000045 · Lost in transit/ }));
+
+  await waitFor(() =>
+    expect(api.getRequests('getTransfer')[0]?.path).toEqual({ id: entry.sourceId }),
+  );
 });
 
 it('does not link to a screen that is not granted', async () => {

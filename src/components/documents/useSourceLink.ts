@@ -2,10 +2,12 @@ import { router } from 'expo-router';
 
 import { getOrderHref } from '@/components/orders/orderRoutes';
 import { useIsGranted } from '@/hooks/useIsGranted';
-import type { StockMovement } from '@/services/api/generated';
+import type { JournalEntry, StockMovement } from '@/services/api/generated';
 
-/** Returns a function that opens the movement's order or transfer, if it has one that is granted. */
-export function useSourceLink({ sourceType, sourceId }: StockMovement) {
+type Source = Pick<StockMovement | JournalEntry, 'sourceType' | 'sourceId'>;
+
+/** Returns a function that opens the source, if it is an order or a transfer on a granted screen. */
+export function useSourceLink({ sourceType, sourceId }: Source) {
   const areOrdersGranted = useIsGranted('purchase_orders');
   const areTransfersGranted = useIsGranted('transfers');
 
