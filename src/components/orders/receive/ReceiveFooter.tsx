@@ -19,8 +19,8 @@ import type { OrderSnapshot } from '../OrderStepGate';
 import { calculateLineValue, sumAmounts } from '../packPricing';
 
 import {
-  buildOutstandingLines,
   listDeliveries,
+  mergeNewerLines,
   type DeliveredLine,
   type ReceiveFormReturn,
 } from './receiveForm';
@@ -65,7 +65,7 @@ export function ReceiveFooter({
         newerOrder={newerOrder}
         step="receive"
         onReload={() => {
-          onReplaceLines(buildOutstandingLines(newerOrder.lines));
+          onReplaceLines(mergeNewerLines(deliveredLines, order.lines, newerOrder.lines));
           acceptNewerOrder();
         }}
       />

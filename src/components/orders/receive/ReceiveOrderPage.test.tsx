@@ -73,6 +73,22 @@ it("loads what is still outstanding after someone else's delivery", async () => 
   expect(await findButton('Receive 20 boxes')).toBeEnabled();
 });
 
+it('keeps what was typed when only the expected date has changed', async () => {
+  const { user, api } = renderReceiving();
+  await user.paste(await findCasesInput(), '1');
+  api.rows.orders = [{ ...order, version: 2, expectedDate: '2027-03-10' }];
+  api.failNextRequest('receivePurchaseOrder', {
+    status: 409,
+    code: 'version_conflict',
+    message: '',
+  });
+
+  await user.press(await findButton('Receive 17 boxes'));
+  await user.press(await findButton('Load latest'));
+
+  expect(await findButton('Receive 17 boxes')).toBeEnabled();
+});
+
 it('keeps what was typed while the order is refreshed', async () => {
   const { user, api, setOnline } = renderApp(`/orders/${order.id}`, { rows: { orders: [order] } });
   await user.press(await findButton('Receive'));

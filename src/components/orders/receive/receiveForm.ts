@@ -54,3 +54,16 @@ export const listDeliveries = (lines: OrderLine[], deliveredLines: DeliveredLine
     const quantity = deliveredLine ? countUnits(deliveredLine) : 0;
     return quantity > 0 ? [{ line, quantity }] : [];
   });
+
+/** Keeps what was typed, except on the lines whose outstanding quantity has changed. */
+export const mergeNewerLines = (
+  typedLines: DeliveredLine[],
+  lines: OrderLine[],
+  newerLines: OrderLine[],
+) =>
+  newerLines.map((line, index) => {
+    const typedLine = typedLines[index];
+    return typedLine && line.qtyOutstanding === lines[index]?.qtyOutstanding
+      ? typedLine
+      : buildDeliveredLine(line, line.qtyOutstanding);
+  });
