@@ -99,7 +99,6 @@ const useStyles = createStylesHook(({ palette }) => {
     line: { ...cardSides, borderTopWidth: 1, borderTopColor: palette.divider },
     cardBottom: {
       ...cardSides,
-
       borderBottomWidth: 1,
       borderBottomLeftRadius: radius.card,
       borderBottomRightRadius: radius.card,

@@ -7,6 +7,7 @@ import { Column, Meter, Row, Text, Touchable } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { PurchaseOrderHeader } from '@/services/api/generated';
+import { joinDetails } from '@/utils/joinDetails';
 
 import { OrderStatusBadges } from './OrderStatusBadges';
 import { hasBeenSent, isAwaitingGoods } from './orderStatuses';
@@ -33,13 +34,13 @@ export function OrderRow({
   const { t } = useTranslation();
   const { formatDate, formatMoney } = useFormatters();
   const hasInlineTotal = !isWide && !hasBeenSent(order.status);
-  const details = [
+  const details = joinDetails(
     order.locationName,
     t('orders.itemCount', { count: order.lineCount }),
     order.expectedDate && isAwaitingGoods(order.status)
       ? t('orders.row.expected', { date: formatDate(order.expectedDate) })
       : t('orders.row.created', { name: order.createdByName, date: formatDate(order.createdAt) }),
-  ];
+  );
 
   const content = (
     <>
@@ -60,7 +61,7 @@ export function OrderRow({
             </Text>
           )}
         </Row>
-        <Text variant="secondary">{details.join(' · ')}</Text>
+        <Text variant="secondary">{details}</Text>
       </Column>
       {!hasInlineTotal && (
         <View style={isWide && styles.wideAmounts}>

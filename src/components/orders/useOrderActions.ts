@@ -8,6 +8,7 @@ import { useApproveOrder, useCopyOrder, useSubmitOrder } from '@/hooks/useOrderM
 import { getErrorMessage } from '@/services/api/ApiError';
 import type { OrderAction, PurchaseOrder, PurchaseOrderHeader } from '@/services/api/generated';
 
+import { orderActionIcons } from './orderActionIcons';
 import { getOrderStepHref } from './orderRoutes';
 
 /** The actions that ask for input or confirmation over the current page. */
@@ -27,7 +28,7 @@ export function useOrderActions(
   const approveMutation = useApproveOrder(order);
   const copyMutation = useCopyOrder(order.id);
 
-  // A promise, unlike the callbacks of `mutate`, still reports after a list row has unmounted.
+  // A promise, unlike the callbacks of `mutate`, still reports after the user has left the page.
   const reportResult = (request: Promise<PurchaseOrder>, toast: 'submitted' | 'approved') =>
     void request.then(
       ({ refNo }) => announceSuccess(t(`orders.toasts.${toast}`, { refNo })),
@@ -47,32 +48,29 @@ export function useOrderActions(
     });
   }
 
-  const actions: Omit<DocumentAction<OrderAction>, 'label'>[] = [
+  const actions: Omit<DocumentAction<OrderAction>, 'label' | 'icon'>[] = [
     {
       name: 'submit',
-      icon: 'arrow-up-circle-outline',
       isLoading: submitMutation.isPending,
       onPress: () => reportResult(submitMutation.mutateAsync(order), 'submitted'),
     },
     {
       name: 'approve',
-      icon: 'checkmark',
       isLoading: approveMutation.isPending,
       onPress: () => reportResult(approveMutation.mutateAsync(), 'approved'),
     },
-    { name: 'send', icon: 'paper-plane-outline', onPress: () => openPrompt('send') },
-    { name: 'receive', icon: 'download-outline', onPress: () => openStep('receive') },
-    { name: 'reconcile', icon: 'checkmark-done', onPress: () => openStep('reconcile') },
-    { name: 'reject', icon: 'close', isDestructive: true, onPress: () => openPrompt('reject') },
-    { name: 'edit', icon: 'create-outline', onPress: () => openStep('edit') },
-    { name: 'reschedule', icon: 'calendar-outline', onPress: () => openPrompt('reschedule') },
-    {
-      name: 'cancel',
-      icon: 'ban-outline',
-      isDestructive: true,
-      onPress: () => openPrompt('cancel'),
-    },
-    { name: 'copy', icon: 'copy-outline', isLoading: copyMutation.isPending, onPress: copyOrder },
+    { name: 'send', onPress: () => openPrompt('send') },
+    { name: 'receive', onPress: () => openStep('receive') },
+    { name: 'reconcile', onPress: () => openStep('reconcile') },
+    { name: 'reject', isDestructive: true, onPress: () => openPrompt('reject') },
+    { name: 'edit', onPress: () => openStep('edit') },
+    { name: 'reschedule', onPress: () => openPrompt('reschedule') },
+    { name: 'cancel', isDestructive: true, onPress: () => openPrompt('cancel') },
+    { name: 'copy', isLoading: copyMutation.isPending, onPress: copyOrder },
   ];
-  return actions.map((action) => ({ ...action, label: t(`orders.actions.${action.name}`) }));
+  return actions.map((action) => ({
+    ...action,
+    icon: orderActionIcons[action.name],
+    label: t(`orders.actions.${action.name}`),
+  }));
 }

@@ -3,15 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import {
-  Banner,
-  Button,
-  EmptyState,
-  LocationSwitcher,
-  PagedList,
-  SplitPage,
-  useLayout,
-} from '@/components/ui';
+import { DocumentListActions } from '@/components/documents/DocumentListActions';
+import { Banner, EmptyState, PagedList, SplitPage } from '@/components/ui';
 import { useBadges } from '@/hooks/useBadges';
 import { useIsAllowed } from '@/hooks/useIsAllowed';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -31,32 +24,13 @@ function openDetail(transferId: string) {
 
 const closeDetail = () => router.setParams({ transferId: undefined });
 
-function HeaderActions() {
-  const { t } = useTranslation();
-  const { isCompact } = useLayout();
-  const canCreate = useIsAllowed('createTransfer');
-  return (
-    <>
-      {!isCompact && <LocationSwitcher />}
-      {canCreate && (
-        <Button
-          variant="header"
-          icon="add"
-          label={t(isCompact ? 'transfers.new' : 'transfers.newLabel')}
-          accessibilityLabel={t('transfers.newLabel')}
-          onPress={() => router.push('/transfers/new')}
-        />
-      )}
-    </>
-  );
-}
-
 export function TransfersPage() {
   const { t } = useTranslation();
   const { transferId } = useLocalSearchParams<{ transferId?: string }>();
   const filters = useTransferFilters();
   const list = useTransferList(filters.values);
   const badges = useBadges();
+  const canCreate = useIsAllowed('createTransfer');
   const isOnline = useIsOnline();
   const [openStep, setOpenStep] = useState<OpenStep>();
 
@@ -65,7 +39,13 @@ export function TransfersPage() {
       <SplitPage
         title={t('transfers.title')}
         subtitle={badges && t('transfers.subtitle', { count: badges.transferTaskCount })}
-        actions={<HeaderActions />}
+        actions={
+          <DocumentListActions
+            createLabel={t('transfers.newLabel')}
+            canCreate={canCreate}
+            onCreate={() => router.push('/transfers/new')}
+          />
+        }
         list={
           <>
             <TransferFilterBar filters={filters} />

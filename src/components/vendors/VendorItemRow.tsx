@@ -5,6 +5,7 @@ import { Column, ListRow, Row, StatusBadge, Text } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import type { VendorCatalogEntry } from '@/services/api/generated';
 import { formatItemName } from '@/utils/itemName';
+import { joinDetails } from '@/utils/joinDetails';
 
 import { LastPriceText } from './LastPriceText';
 import { useFormatPackPrice } from './useFormatPackPrice';
@@ -30,7 +31,7 @@ export function VendorItemRow({
   return (
     <ListRow
       title={formatItemName(variant.productName, variant.name)}
-      subtitle={codes.filter(Boolean).join(' · ')}
+      subtitle={joinDetails(...codes)}
       hasChevron={onPress !== undefined}
       onPress={onPress}
     >

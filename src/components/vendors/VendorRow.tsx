@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Avatar, ListRow, Row, StatusBadge } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import type { Vendor } from '@/services/api/generated';
+import { joinDetails } from '@/utils/joinDetails';
 
 interface VendorRowProps {
   vendor: Vendor;
@@ -19,9 +20,7 @@ export function VendorRow({ vendor, ...rowProps }: VendorRowProps) {
       {...rowProps}
       leading={<Avatar name={name} tone={archived ? 'gray' : 'amber'} size={40} />}
       title={name}
-      subtitle={[contactName, t('vendors.priceCount', { count: itemCount })]
-        .filter(Boolean)
-        .join(' · ')}
+      subtitle={joinDetails(contactName, t('vendors.priceCount', { count: itemCount }))}
       hasChevron
     >
       {openOrderCount > 0 && (

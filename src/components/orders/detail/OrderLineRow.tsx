@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Row, Text } from '@/components/ui';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { OrderLine, OrderStatus, PurchaseOrder } from '@/services/api/generated';
+import { joinDetails } from '@/utils/joinDetails';
 
 import { LastPriceNote } from '../LastPriceNote';
 import { LineQuantities, useQuantityHeadings } from '../LineQuantities';
@@ -33,16 +34,16 @@ export function OrderLineRow({ line, status }: { line: OrderLine; status: OrderS
   // A shortfall is only a variance once nothing more will arrive.
   const hasVariance = line.variance > 0 || (line.variance < 0 && status === 'reconciled');
   const price = formatPackPrice(line, line.unit);
-  const pricing = [
-    line.packSize > 1 && formatConversion(line.qtyOrdered, line.packSize, line.unit),
-    isTable && price,
-  ].filter(Boolean);
+  const pricing = joinDetails(
+    line.packSize > 1 ? formatConversion(line.qtyOrdered, line.packSize, line.unit) : undefined,
+    isTable ? price : undefined,
+  );
 
   const title = (
     <LineTitle name={name} sku={line.sku} vendorItemNumber={line.vendorItemNumber}>
-      {pricing.length > 0 && (
+      {pricing !== '' && (
         <Text variant="secondary" color="muted">
-          {pricing.join(' · ')}
+          {pricing}
         </Text>
       )}
       {line.lastPrice && line.priceIncreasePercent && (

@@ -28,6 +28,19 @@ it('disables Submit while offline and says why', async () => {
   expect(screen.getAllByText(/Reconnect to make changes/)).not.toHaveLength(0);
 });
 
+it('approves with the version that is shown', async () => {
+  const { user, api } = renderOrder({
+    status: 'submitted',
+    version: 2,
+    allowedActions: ['approve'],
+  });
+
+  await user.press(await findButton('Approve'));
+
+  expect(await screen.findByText('PO-000001 approved')).toBeOnTheScreen();
+  expect(api.getRequests('approvePurchaseOrder')[0]?.body).toEqual({ version: 2 });
+});
+
 it('does not reject without a reason', async () => {
   const { user, api } = renderOrder({ status: 'submitted', allowedActions: ['reject'] });
 

@@ -36,7 +36,7 @@ export function OrderPage() {
       title={order.refNo}
       subtitle={
         isCompact
-          ? order.vendorName
+          ? t('orders.detail.title')
           : t('orders.route', { from: order.vendorName, to: order.locationName })
       }
       onBack={goToList}

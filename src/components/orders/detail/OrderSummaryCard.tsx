@@ -35,6 +35,8 @@ export function OrderSummaryCard({ order }: { order: PurchaseOrder }) {
 
   return (
     <Card>
+      {/* A compact header has no room for the vendor and the location. */}
+      {isCompact && <Text variant="cardTitle">{order.vendorName}</Text>}
       <Row wrap gap="md" align="flex-start">
         <View accessible role="group" aria-label={statusLabel} style={styles.fact}>
           <Text variant="secondary">{t('orders.detail.status')}</Text>

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { createFakeApi } from '@dev/fake-api';
+import { buildLocation, createFakeApi } from '@dev/fake-api';
 import { buildOrder } from '@dev/fake-api/orderBuilders';
 import { renderApp } from '@dev/testing/renderApp';
 
@@ -49,13 +49,23 @@ it('finds a closed order by its reference number', async () => {
   expect(await screen.findByText('PO-000003')).toBeOnTheScreen();
 });
 
-it('approves from the row with the listed version', async () => {
-  const { user, api } = renderApp('/orders', { rows });
+it('opens a submitted order for review instead of approving it from the row', async () => {
+  const { user, getPathname } = renderApp('/orders', { rows });
 
-  await user.press(await screen.findByRole('button', { name: 'Approve PO-000001' }));
+  await user.press(await screen.findByRole('button', { name: 'Review PO-000001' }));
 
-  expect(await screen.findByText('PO-000001 approved')).toBeOnTheScreen();
-  expect(api.getRequests('approvePurchaseOrder')[0]?.body).toEqual({ version: 2 });
+  expect(getPathname()).toBe(`/orders/${submitted.id}`);
+});
+
+it('filters by location on a phone', async () => {
+  const riverside = buildLocation({ name: 'Riverside' });
+  const locations = [buildLocation(), riverside];
+  const { user, api } = renderApp('/orders', { rows: { ...rows, locations }, size: 'phone' });
+
+  await user.press(await screen.findByRole('button', { name: 'Location: All locations' }));
+  await user.press(await screen.findByRole('radio', { name: 'Riverside' }));
+
+  expect(api.getRequests('listPurchaseOrders').at(-1)?.query.locationId).toBe(riverside.id);
 });
 
 it('loads the list again on Retry', async () => {

@@ -2,18 +2,11 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DocumentListActions } from '@/components/documents/DocumentListActions';
+import { DocumentSearchRow } from '@/components/documents/DocumentSearchRow';
 import { OfflineNotice } from '@/components/editing/OfflineNotice';
-import {
-  Button,
-  Card,
-  Column,
-  LocationSwitcher,
-  Page,
-  PagedList,
-  Row,
-  SearchField,
-  useLayout,
-} from '@/components/ui';
+import { Card, Page, PagedList, useLayout } from '@/components/ui';
+import { useIsAllowed } from '@/hooks/useIsAllowed';
 import { useOrderList, useOrderSummary } from '@/hooks/useOrders';
 import type { PurchaseOrderHeader } from '@/services/api/generated';
 
@@ -33,21 +26,12 @@ export function OrdersPage() {
   const { t } = useTranslation();
   const { isCompact } = useLayout();
   const isTable = useHasTableLayout(WIDE_ROW_PAGE_WIDTH);
+  const canCreate = useIsAllowed('createPurchaseOrder');
   const filters = useOrderFilters();
   const list = useOrderList(filters.values);
   const { data: summary } = useOrderSummary(filters.values.locationId);
   const [sendingOrderId, setSendingOrderId] = useState<string>();
   const taskCount = summary?.tasks.reduce((sum, { count }) => sum + count, 0);
-
-  const newOrderButton = (
-    <Button
-      variant={isCompact ? 'secondary' : 'header'}
-      icon="add"
-      label={t(isCompact ? 'orders.list.newShort' : 'orders.editor.newTitle')}
-      accessibilityLabel={t('orders.editor.newTitle')}
-      onPress={() => router.push('/orders/new')}
-    />
-  );
 
   function renderOrder(order: PurchaseOrderHeader) {
     const row = (
@@ -57,12 +41,7 @@ export function OrdersPage() {
         onPress={() => router.push(getOrderHref(order.id))}
         action={
           order.nextAction && (
-            // The key keeps a recycled cell from showing another order's pending request.
-            <NextActionButton
-              key={order.id}
-              order={order}
-              onSend={() => setSendingOrderId(order.id)}
-            />
+            <NextActionButton order={order} onSend={() => setSendingOrderId(order.id)} />
           )
         }
       />
@@ -77,22 +56,18 @@ export function OrdersPage() {
         taskCount === undefined ? undefined : t('orders.list.taskCount', { count: taskCount })
       }
       actions={
-        <>
-          <LocationSwitcher />
-          {!isCompact && newOrderButton}
-        </>
+        <DocumentListActions
+          createLabel={t('orders.editor.newTitle')}
+          canCreate={canCreate}
+          onCreate={() => router.push('/orders/new')}
+        />
       }
     >
-      <Row>
-        <Column flex={1}>
-          <SearchField
-            placeholder={t('orders.list.search')}
-            value={filters.searchText}
-            onChangeText={filters.setSearchText}
-          />
-        </Column>
-        {isCompact && newOrderButton}
-      </Row>
+      <DocumentSearchRow
+        placeholder={t('orders.list.search')}
+        value={filters.searchText}
+        onChangeText={filters.setSearchText}
+      />
       <OrderFilterBar filters={filters} summary={summary} />
       {list.items.some((order) => order.nextAction) && <OfflineNotice />}
       <PagedList

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { joinDetails } from '@/components/inventory/stockLevelText';
 import { Card, Column, ListRow, Text } from '@/components/ui';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { Transfer, TransferLine, TransferStatus } from '@/services/api/generated';
 import { formatItemName } from '@/utils/itemName';
+import { joinDetails } from '@/utils/joinDetails';
 
 import { LineNotice } from '../LineNotice';
 import { describeAvailability } from '../transferText';

@@ -1,11 +1,11 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { joinDetails } from '@/components/inventory/stockLevelText';
 import { IconButton } from '@/components/ui';
 import { useVariantAtLocation } from '@/hooks/useVariantAtLocation';
 import type { Location } from '@/services/api/generated';
 import { formatItemName } from '@/utils/itemName';
+import { joinDetails } from '@/utils/joinDetails';
 
 import { QuantityLine } from '../QuantityLine';
 import { describeAvailability } from '../transferText';

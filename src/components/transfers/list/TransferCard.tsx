@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { joinDetails } from '@/components/inventory/stockLevelText';
 import { Card, createStylesHook, Icon, Row, Text, Touchable } from '@/components/ui';
 import { spacing, type Tone } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { TransferHeader } from '@/services/api/generated';
+import { joinDetails } from '@/utils/joinDetails';
 
 import { NextStepButtons } from '../steps/NextStepButtons';
 import type { OpenStep } from '../steps/StepOverlay';
