@@ -2,6 +2,7 @@ package application
 
 import (
 	"parwell.app/server/internal/account"
+	"parwell.app/server/internal/idempotency"
 	"parwell.app/server/internal/importer"
 	"parwell.app/server/internal/journal"
 	"parwell.app/server/internal/mail"
@@ -36,6 +37,7 @@ func (a *Application) newWorker() (*worker.Worker, error) {
 		Cleanups: []worker.Cleanup{
 			account.DeleteExpiredSessions,
 			account.DeleteExpiredResetCodes,
+			idempotency.DeleteExpiredKeys,
 			importer.DeleteExpiredUploads,
 			ratelimit.DeleteExpiredCounters,
 		},

@@ -62,11 +62,12 @@ func (e *Error) WithMessage(message string) *Error {
 	return &clone
 }
 
-// WithDetail returns a copy with one more detail.
+// WithDetail returns a copy whose detail key is value.
 func (e *Error) WithDetail(key string, value any) *Error {
 	clone := *e
-	clone.Details = map[string]any{key: value}
-	maps.Insert(clone.Details, maps.All(e.Details))
+	clone.Details = map[string]any{}
+	maps.Copy(clone.Details, e.Details)
+	clone.Details[key] = value
 	return &clone
 }
 

@@ -5,6 +5,7 @@ import (
 	"bytes"
 	"context"
 	"fmt"
+	"time"
 
 	"github.com/google/uuid"
 
@@ -12,6 +13,8 @@ import (
 	"parwell.app/server/internal/database"
 	"parwell.app/server/internal/encryption"
 )
+
+const keyLifetime = 45 * 24 * time.Hour
 
 // ErrKeyReused is returned when a key arrives with a request other than the one that it was first used for.
 var ErrKeyReused = apperror.New(apperror.KindInvalid, "idempotency_key_reused", "This request's key was already used for a different request.")
@@ -60,6 +63,14 @@ func (s Store) RunOnce(ctx context.Context, request Request, write func(ctx cont
 		}
 		return response, nil
 	})
+}
+
+// DeleteExpiredKeys deletes the keys that are older than keyLifetime.
+func DeleteExpiredKeys(ctx context.Context, db *database.Database) error {
+	if err := db.Query(ctx).Exec("DELETE FROM idempotency_keys WHERE created_at < ?", db.Now().Add(-keyLifetime)).Error; err != nil {
+		return fmt.Errorf("delete expired idempotency keys: %w", err)
+	}
+	return nil
 }
 
 type storedResponse struct {

@@ -94,3 +94,20 @@ func TestStoredResponseIsEncrypted(t *testing.T) {
 	require.NoError(t, err)
 	assert.NotContains(t, string(stored.EncryptedResponse), body)
 }
+
+func TestCleanupDeletesOnlyKeysPastTheirLifetime(t *testing.T) {
+	f := testfixture.New(t)
+	writer := newCountingWriter(f)
+	for _, key := range []string{"46 days old", "30 days old"} {
+		_, err := writer.sendRequest(f.Ctx, idempotency.Request{UserID: f.Owner.UserID, Key: key})
+		require.NoError(t, err)
+		f.Clock.Advance(16 * 24 * time.Hour)
+	}
+	f.Clock.Advance(14 * 24 * time.Hour)
+
+	require.NoError(t, idempotency.DeleteExpiredKeys(f.Ctx, f.DB))
+
+	keys, err := database.FindAll[string](f.DB.Query(f.Ctx).Raw("SELECT key FROM idempotency_keys"))
+	require.NoError(t, err)
+	assert.Equal(t, []string{"30 days old"}, keys)
+}
