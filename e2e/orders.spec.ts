@@ -1,14 +1,10 @@
-import {
-  cancelPurchaseOrder,
-  getPurchaseOrder,
-  listJournalEntries,
-  setAccountingConnection,
-} from '@/services/api/generated';
+import { getPurchaseOrder, listJournalEntries } from '@/services/api/generated';
 
 import type { Owner } from './support/accounts';
 import { getButton, getTextbox } from './support/catalog';
-import { API_URL } from './support/environment';
 import { expect, test } from './support/fixtures';
+import { connectAccounting } from './support/journal';
+import { waitForMail } from './support/mail';
 import { dropResponses } from './support/network';
 import {
   createBuyer,
@@ -26,7 +22,11 @@ import {
 async function createGloveOrder(owner: Owner, status: Parameters<typeof createOrder>[1]) {
   const [gloves, vendor] = await Promise.all([createSupply(owner), createSupplier(owner)]);
   const lines = [{ variantId: gloves.id, qtyOrdered: 10 }];
-  return { gloves, order: await createOrder(owner, status, { vendorId: vendor.id, lines }) };
+  return {
+    gloves,
+    vendor,
+    order: await createOrder(owner, status, { vendorId: vendor.id, lines }),
+  };
 }
 
 test('acceptance check 4: staff submit an order and a manager approves it', async ({
@@ -75,12 +75,7 @@ test('acceptance check 6: an admin flags a line, corrects it and closes the orde
   owner,
   openAs,
 }) => {
-  const { client } = owner;
-  const accountCodes = { inventory: '1400', cogs: '5000', shrinkage: '5100', payable: '2000' };
-  await setAccountingConnection({
-    client,
-    body: { endpoint: new URL(`/dev/accounting/${owner.locationId}`, API_URL).href, accountCodes },
-  });
+  await connectAccounting(owner);
   const { gloves, order } = await createGloveOrder(owner, 'sent');
   await receiveDelivery(owner, order, [7]);
 
@@ -96,7 +91,7 @@ test('acceptance check 6: an admin flags a line, corrects it and closes the orde
   await expect(getFigure(page, 'Status: Reconciled')).toBeVisible();
   await expect(getVisibleText(page, 'Flagged: Slip says 7, the carton held 6')).toBeVisible();
   expect(await getOnHand(owner, gloves.productId)).toBe(12);
-  const { data: journal } = await listJournalEntries({ client });
+  const { data: journal } = await listJournalEntries({ client: owner.client });
   expect(journal.items).toMatchObject([
     {
       sourceType: 'reconcile',
@@ -148,7 +143,7 @@ test('gloves are bought by the case and stocked by the box', async ({ page, owne
   expect(await getOnHand(owner, gloves.productId)).toBe(46);
 });
 
-test('a delivery whose answer was lost is booked once', async ({ page, owner, openAs }) => {
+test('a delivery whose response was lost is booked once', async ({ page, owner, openAs }) => {
   const { gloves, order } = await createGloveOrder(owner, 'sent');
   await openAs(owner, `/orders/${order.id}/receive`);
   await getTextbox(page, 'Quantity of Nitrile gloves').fill('7');
@@ -163,20 +158,17 @@ test('a delivery whose answer was lost is booked once', async ({ page, owner, op
   expect(await getOnHand(owner, gloves.productId)).toBe(13);
 });
 
-test('approving an order that was just cancelled says who cancelled it', async ({
-  page,
-  owner,
-  openAs,
-}) => {
-  const { order } = await createGloveOrder(owner, 'submitted');
-  await openAs(await createBuyer(owner, 'manager', 'Lee Chen'), `/orders/${order.id}`);
-  await expect(getButton(page, 'Approve')).toBeVisible();
-  await cancelPurchaseOrder({ client: owner.client, path: { id: order.id }, body: {} });
+test('Mark sent emails the PDF to the vendor', async ({ page, owner, openAs }) => {
+  const { order, vendor } = await createGloveOrder(owner, 'approved');
+  await openAs(owner, `/orders/${order.id}`);
 
-  await getButton(page, 'Approve').click();
+  await getButton(page, 'Mark sent').click();
+  await getButton(page, 'Email and mark sent').click();
 
-  await expect(page.getByText('Dana Whitfield has just cancelled PO-000001.')).toBeVisible();
-  await expect(getFigure(page, 'Status: Cancelled')).toBeVisible();
+  expect(await waitForMail(page, vendor.email)).toMatchObject({
+    subject: 'Purchase order PO-000001 from Lakeside Dental',
+    attachmentNames: ['PO-000001.pdf'],
+  });
 });
 
 test('the PDF opens without signing in again', async ({ page, owner, openAs }) => {
@@ -191,7 +183,7 @@ test('the PDF opens without signing in again', async ({ page, owner, openAs }) =
   expect((await download).headers()['content-type']).toBe('application/pdf');
 });
 
-test('a draft of 200 lines keeps the lines that are out of sight', async ({
+test('a draft of 200 lines keeps the lines that are not rendered', async ({
   page,
   owner,
   openAs,

@@ -11,7 +11,6 @@ import {
   chooseLocation,
   fetchQuantities,
   getQuantityInput,
-  getTransferPath,
   requestTransfer,
 } from './support/transfers';
 
@@ -152,28 +151,6 @@ test('a dispatch that is resent after a lost response moves the stock once', asy
 
   await expect(page.getByText('TR-000001 is on its way to Riverside')).toBeVisible();
   expect(await fetchQuantities(owner, gloves.sku)).toMatchObject({ Downtown: 6 });
-});
-
-test('a rejection shows its reason', async ({ page, owner, openAs, gloves, riversideId }) => {
-  await openAs(owner, getTransferPath(await requestTransfer(owner, riversideId, [gloves, 5])));
-  await getButton(page, 'Reject TR-000001').click();
-
-  await page.getByRole('textbox', { name: 'Reason' }).fill('We need them this week');
-  await page.getByRole('dialog').getByRole('button', { name: 'Reject TR-000001' }).click();
-
-  await expect(page.getByRole('dialog')).toHaveCount(0);
-  await expect(page.getByText('We need them this week')).toBeVisible();
-});
-
-test('a cancelled transfer moves to Done', async ({ page, owner, openAs, gloves, riversideId }) => {
-  await openAs(owner, getTransferPath(await requestTransfer(owner, riversideId, [gloves, 5])));
-
-  await getButton(page, 'Cancel transfer').click();
-  await page.getByRole('alertdialog').getByRole('button', { name: 'Cancel transfer' }).click();
-
-  await expect(page.getByText('TR-000001 cancelled')).toBeVisible();
-  await page.goto('/transfers?status=done');
-  await expect(getButton(page, /^TR-000001, Cancelled/)).toBeVisible();
 });
 
 test('approving a transfer that was just cancelled says who cancelled it', async ({

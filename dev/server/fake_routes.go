@@ -8,6 +8,9 @@ import (
 	"slices"
 	"strings"
 
+	"github.com/samber/lo"
+
+	"parwell.app/server/internal/mail"
 	"parwell.app/server/internal/mail/mailtest"
 )
 
@@ -22,7 +25,8 @@ type receivedMail struct {
 	Text    string `json:"text"`
 	HTML    string `json:"html"`
 	// Code is the one-time code in Text, or empty.
-	Code string `json:"code"`
+	Code            string   `json:"code"`
+	AttachmentNames []string `json:"attachmentNames"`
 }
 
 // addFakeRoutes serves what the fakes received: as a page at /dev, and as JSON at /dev/mail?to=.
@@ -51,6 +55,7 @@ func listReceivedMail(smtp *mailtest.Server, recipient string) []receivedMail {
 		if recipient == "" || strings.EqualFold(message.To, recipient) {
 			mails = append(mails, receivedMail{
 				To: message.To, Subject: message.Subject, Text: message.Text, HTML: message.HTML, Code: mailtest.FindCode(message),
+				AttachmentNames: lo.Map(message.Attachments, func(attachment mail.Attachment, _ int) string { return attachment.Name }),
 			})
 		}
 	}

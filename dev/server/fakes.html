@@ -59,6 +59,9 @@
     {{range .Mails}}
     <details>
       <summary><strong>{{.Subject}}</strong> to {{.To}} <code>{{.Code}}</code></summary>
+      {{range .AttachmentNames}}
+      <p>Attachment: <code>{{.}}</code></p>
+      {{end}}
       <iframe sandbox loading="lazy" title="{{.Subject}}" srcdoc="{{.HTML}}"></iframe>
     </details>
     {{else}}

@@ -41,8 +41,9 @@ export async function getOnHand(owner: Owner, productId: string) {
   return data.variants[0]?.stockLevels?.[0]?.onHand;
 }
 
+/** The address is unique, since every test shares one inbox. */
 export async function createSupplier(owner: Owner, name = 'Northline Dental Supply') {
-  const body = { name, email: 'orders@northline.example' };
+  const body = { name, email: `orders-${owner.locationId.slice(-6)}@northline.example` };
   return (await createVendor({ client: owner.client, body })).data;
 }
 
