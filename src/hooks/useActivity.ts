@@ -5,7 +5,7 @@ import { fetchAllPages } from '@/services/api/pagination';
 
 import { useCursorList } from './useCursorList';
 
-export type ActivityFilters = Omit<NonNullable<ListActivityData['query']>, 'cursor' | 'limit'>;
+type ActivityFilters = Omit<NonNullable<ListActivityData['query']>, 'cursor' | 'limit'>;
 
 export function useActivityEntries(filters: ActivityFilters) {
   return useCursorList({

@@ -114,12 +114,12 @@ func SetCategoryArchived(ctx context.Context, db *database.Database, actor autho
 		if archived && category.ProductCount > 0 {
 			return nil, ErrCategoryInUse
 		}
-		return category, SaveCategoryArchived(tx, actor, &category.Category, archived)
+		return category, saveCategoryArchived(tx, actor, &category.Category, archived)
 	})
 }
 
-// SaveCategoryArchived stores and logs a change of the archived flag. The caller holds LockCatalog.
-func SaveCategoryArchived(tx *database.Transaction, actor authorization.Actor, category *model.Category, archived bool) error {
+// saveCategoryArchived stores and logs a change of the archived flag. The caller holds LockCatalog.
+func saveCategoryArchived(tx *database.Transaction, actor authorization.Actor, category *model.Category, archived bool) error {
 	if category.Archived == archived {
 		return nil
 	}

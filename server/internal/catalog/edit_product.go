@@ -92,7 +92,7 @@ func restoreCategory(tx *database.Transaction, actor authorization.Actor, catego
 	if err != nil {
 		return err
 	}
-	return SaveCategoryArchived(tx, actor, &category.Category, false)
+	return saveCategoryArchived(tx, actor, &category.Category, false)
 }
 
 func lockProduct(tx *database.Transaction, actor authorization.Actor, productID uuid.UUID) (*model.Product, error) {

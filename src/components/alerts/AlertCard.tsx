@@ -30,11 +30,12 @@ const MIN_WIDTH_FOR_ONE_LINE = 1100;
 
 interface AlertCardProps {
   alert: Alert;
-  isBesideDetail: boolean;
+  /** The stock level whose detail is open beside the list. */
+  selectedStockId: string | undefined;
   onOpen: (stockId: string) => void;
 }
 
-export function AlertCard({ alert, isBesideDetail, onOpen }: AlertCardProps) {
+export function AlertCard({ alert, selectedStockId, onOpen }: AlertCardProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatQuantity } = useFormatters();
@@ -42,7 +43,7 @@ export function AlertCard({ alert, isBesideDetail, onOpen }: AlertCardProps) {
   const announceSuccess = useAnnounceSuccess();
   const { hasLargeText } = useLayout();
   const { width } = useWindowDimensions();
-  const isOneLine = width >= MIN_WIDTH_FOR_ONE_LINE && !hasLargeText && !isBesideDetail;
+  const isOneLine = width >= MIN_WIDTH_FOR_ONE_LINE && !hasLargeText && !selectedStockId;
   const isOnline = useIsOnline();
   const dismissal = useDismissAlert();
 
@@ -71,7 +72,13 @@ export function AlertCard({ alert, isBesideDetail, onOpen }: AlertCardProps) {
           onPress: () => void dismissAlert(),
         }}
       >
-        <View style={[styles.body, isOneLine && styles.oneLineBody]}>
+        <View
+          style={[
+            styles.body,
+            isOneLine && styles.oneLineBody,
+            level.id === selectedStockId && styles.selected,
+          ]}
+        >
           <Column flex={isOneLine ? 1 : undefined}>
             <AlertHeading alert={alert} onOpen={onOpen} />
           </Column>
@@ -114,8 +121,9 @@ export function AlertCard({ alert, isBesideDetail, onOpen }: AlertCardProps) {
   );
 }
 
-const useStyles = createStylesHook(({ palette }) => ({
+const useStyles = createStylesHook(({ palette, section }) => ({
   body: { padding: spacing.lg, gap: spacing.md, backgroundColor: palette.card },
+  selected: { backgroundColor: section.tint },
   oneLineBody: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   quantity: { padding: spacing.md, borderRadius: radius.control, backgroundColor: palette.inset },
   oneLineQuantity: { width: 240 },

@@ -23,16 +23,16 @@ export function AlertHeading({
 }: AlertHeadingProps) {
   const { t } = useTranslation();
   const { formatTimestamp } = useFormatters();
-  const { isSmallPhone } = useLayout();
+  const { isSmallPhone, hasLargeText } = useLayout();
   const isInventoryGranted = useIsGranted('inventory');
   const name = formatLevelName(level);
 
   const content = (
     <Row gap="md">
-      {!isSmallPhone && <CategoryTile categoryId={level.categoryId} />}
+      {!isSmallPhone && !hasLargeText && <CategoryTile categoryId={level.categoryId} />}
       <Column gap="none" flex={1}>
         <Text variant="bodyStrong">{name}</Text>
-        <Text variant="secondary">
+        <Text variant="secondary" color="muted">
           {joinDetails(level.locationName, formatTimestamp(raisedAt))}
         </Text>
       </Column>

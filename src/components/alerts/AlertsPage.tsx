@@ -40,7 +40,7 @@ export function AlertsPage() {
               <AlertCard
                 key={alert.id}
                 alert={alert}
-                isBesideDetail={Boolean(stockId)}
+                selectedStockId={stockId}
                 onOpen={openDetail}
               />
             )}

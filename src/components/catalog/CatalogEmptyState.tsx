@@ -1,28 +1,20 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { Button, EmptyState, SkeletonRows } from '@/components/ui';
+import { Button, EmptyState } from '@/components/ui';
 import { useIsAllowed } from '@/hooks/useIsAllowed';
 import type { ProductFilters } from '@/hooks/useProducts';
 
 import { FirstUseState } from './FirstUseState';
+import { getNewProductHref } from './getNewProductHref';
 
 interface CatalogEmptyStateProps {
   filters: ProductFilters;
-  /** The empty result answers the previous filters, and the next result is loading. */
-  isOutdated: boolean;
   onChangeFilters: (filters: ProductFilters) => void;
-}
-
-function openPrefilledEditor(search: string) {
-  // Several words are a product's name rather than its SKU.
-  const params = /\s/.test(search) ? { name: search } : { sku: search };
-  router.push({ pathname: '/catalog/new', params });
 }
 
 export function CatalogEmptyState({
   filters: { search, categoryId, archived },
-  isOutdated,
   onChangeFilters,
 }: CatalogEmptyStateProps) {
   const { t } = useTranslation();
@@ -47,7 +39,7 @@ export function CatalogEmptyState({
           <Button
             icon="add"
             label={t('catalog.actions.createProduct')}
-            onPress={() => openPrefilledEditor(search)}
+            onPress={() => router.push(getNewProductHref(search))}
           />
         )}
         {clearButton}
@@ -61,7 +53,6 @@ export function CatalogEmptyState({
       </EmptyState>
     );
   }
-  if (isOutdated) return <SkeletonRows />;
   if (!archived && !categoryId) return <FirstUseState />;
 
   const emptyFilter = archived ? 'archived' : 'category';

@@ -1,6 +1,6 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
 
-import { buildCategory, buildMe, createFakeApi } from '@dev/fake-api';
+import { buildCategory, buildMe, buildStockLevel, createFakeApi } from '@dev/fake-api';
 import { buildProduct, buildVariantStockLevel } from '@dev/fake-api/catalogBuilders';
 import { renderApp } from '@dev/testing/renderApp';
 
@@ -120,12 +120,23 @@ describe('detail', () => {
     expect(await screen.findByLabelText('On hand: 14')).toBeOnTheScreen();
   });
 
-  it('links a stock level to Inventory', async () => {
-    const { user, getPathname } = renderDetail();
+  it('opens the detail of a stock level', async () => {
+    const product = buildProduct();
+    const level = buildStockLevel({ id: product.variants[0]?.stockLevels?.[0]?.id });
+    const { user } = renderDetail(product, { stockLevels: [level] });
 
     await user.press(await screen.findByRole('button', { name: /Threshold 10/ }));
 
-    await waitFor(() => expect(getPathname()).toBe('/inventory'));
+    expect(await screen.findByRole('button', { name: 'Use 1' })).toBeOnTheScreen();
+  });
+
+  it('returns to the product from a stock detail', async () => {
+    const { user } = renderDetail();
+    await user.press(await screen.findByRole('button', { name: /Threshold 10/ }));
+
+    await user.press(await screen.findByRole('button', { name: 'Back' }));
+
+    expect(await screen.findByRole('button', { name: 'Edit product' })).toBeOnTheScreen();
   });
 
   it('has no link when Inventory is not granted', async () => {

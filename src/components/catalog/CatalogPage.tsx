@@ -42,13 +42,7 @@ export function CatalogPage() {
             onPress={() => selectProduct(product.id)}
           />
         )}
-        emptyState={
-          <CatalogEmptyState
-            filters={appliedFilters}
-            isOutdated={products.query.isPlaceholderData}
-            onChangeFilters={setFilters}
-          />
-        }
+        emptyState={<CatalogEmptyState filters={appliedFilters} onChangeFilters={setFilters} />}
         scrollResetKey={JSON.stringify(appliedFilters)}
       />
     </>

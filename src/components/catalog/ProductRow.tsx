@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Column, ListRow, Row, Text } from '@/components/ui';
+import { Column, ListRow, Row, Text, useLayout } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { Product, Variant } from '@/services/api/generated';
@@ -21,7 +21,8 @@ export function ProductRow({ product, ...rowProps }: ProductRowProps) {
   const { t } = useTranslation();
   const { formatUnitCost } = useFormatters();
   const { name, unit, categoryId, variants } = product;
-  const tile = <CategoryTile categoryId={categoryId} />;
+  const { isSmallPhone } = useLayout();
+  const tile = !isSmallPhone && <CategoryTile categoryId={categoryId} />;
   const onlyVariant = variants.length === 1 ? variants[0] : undefined;
 
   if (onlyVariant) {
@@ -44,7 +45,7 @@ export function ProductRow({ product, ...rowProps }: ProductRowProps) {
   return (
     <ListRow
       {...rowProps}
-      leading={<View style={styles.tile}>{tile}</View>}
+      leading={tile && <View style={styles.tile}>{tile}</View>}
       title={name}
       subtitle={`${t('catalog.variantCount', { count: variants.length })} · ${unit}`}
     >

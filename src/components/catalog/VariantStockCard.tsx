@@ -71,7 +71,7 @@ function StockLevelRow({ level }: { level: VariantStockLevel }) {
   const { locations } = useSelectedLocation();
   const isInventoryGranted = useIsGranted('inventory');
   const { id: stockId, locationId, onHand, reorderThreshold, isLow } = level;
-  const openStockLevel = () => router.navigate({ pathname: '/inventory', params: { stockId } });
+  const openStockLevel = () => router.push({ pathname: '/catalog/stock', params: { stockId } });
   return (
     <ListRow
       title={locations.find(({ id }) => id === locationId)?.name ?? t('common.location.label')}

@@ -45,7 +45,7 @@ export function SummaryTile({
 }: SummaryTileProps) {
   const { t } = useTranslation();
   const { tones } = useAppTheme();
-  const { isCompact } = useLayout();
+  const { isSmallPhone, isCompact } = useLayout();
   const styles = useStyles();
   const accessibilityLabel = t('dashboard.tiles.label', {
     label,
@@ -60,7 +60,7 @@ export function SummaryTile({
         <Text variant="label" color="muted" style={styles.label}>
           {isCompact ? shortLabel : label}
         </Text>
-        {onPress && <Icon name="chevron-forward" size={14} color="secondary" />}
+        {onPress && !isSmallPhone && <Icon name="chevron-forward" size={14} color="secondary" />}
       </Row>
       <Row gap="xs">
         <FittedFigure value={value} />

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { FirstUseState } from '@/components/catalog/FirstUseState';
+import { getNewProductHref } from '@/components/catalog/getNewProductHref';
 import { Button, EmptyState } from '@/components/ui';
 import { useSelectedLocation } from '@/context/SelectedLocationContext';
 import { useIsAllowed } from '@/hooks/useIsAllowed';
@@ -12,7 +13,7 @@ export function InventoryEmptyState({ filters }: { filters: InventoryFilters }) 
   const { t } = useTranslation();
   const { location, locations, selectLocation } = useSelectedLocation();
   const canCreateProduct = useIsAllowed('createProduct');
-  const { search } = filters.values;
+  const { search, lowStock, outOfStock } = filters.values;
   const filteredLocationName = locations.length > 1 ? location?.name : undefined;
   const selectAllLocations = () => selectLocation(undefined);
 
@@ -21,7 +22,11 @@ export function InventoryEmptyState({ filters }: { filters: InventoryFilters }) 
       <EmptyState
         icon="funnel-outline"
         title={t('inventory.noResults.title')}
-        message={t('inventory.noResults.message')}
+        message={t(
+          lowStock || outOfStock
+            ? 'inventory.noResults.statusMessage'
+            : 'inventory.noResults.message',
+        )}
       >
         <Button label={t('common.actions.clearFilters')} onPress={filters.clearFilters} />
       </EmptyState>
@@ -43,12 +48,7 @@ export function InventoryEmptyState({ filters }: { filters: InventoryFilters }) 
           <Button
             icon="add"
             label={t('inventory.noMatch.createProduct')}
-            onPress={() =>
-              router.navigate(
-                { pathname: '/catalog/new', params: { sku: search } },
-                { withAnchor: true },
-              )
-            }
+            onPress={() => router.navigate(getNewProductHref(search), { withAnchor: true })}
           />
         )}
         {filteredLocationName && (

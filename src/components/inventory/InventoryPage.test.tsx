@@ -86,14 +86,33 @@ it('clears filters that match nothing', async () => {
   expect(await findRow(/^Face masks/)).toBeOnTheScreen();
 });
 
-it('offers Create product for an unknown SKU', async () => {
+it('does not ask for the first product while cleared filters load', async () => {
+  const { user, api } = renderApp('/inventory?outOfStock=true', { rows });
+  const clearButton = await screen.findByRole('button', { name: 'Clear filters' });
+  api.suspendResponses('listStockLevels');
+
+  await user.press(clearButton);
+
+  expect(screen.queryByText('Add your first product')).toBeNull();
+});
+
+it('explains that a status filter depends on thresholds', async () => {
+  renderApp('/inventory?outOfStock=true', { rows });
+
+  expect(await screen.findByText(/only when it has a threshold/)).toBeOnTheScreen();
+});
+
+it.each([
+  ['BUR-330', 'sku'],
+  ['Carbide bur', 'name'],
+])('offers Create product with the unknown "%s" as its %s', async (search, field) => {
   const { user, getPathname, getSearchParams } = renderApp('/inventory', { rows });
 
-  await user.type(await screen.findByLabelText('Search name or SKU'), 'BUR-330');
+  await user.type(await screen.findByLabelText('Search name or SKU'), search);
   await user.press(await screen.findByRole('button', { name: 'Create product' }));
 
   expect(getPathname()).toBe('/catalog/new');
-  expect(getSearchParams()).toMatchObject({ sku: 'BUR-330' });
+  expect(getSearchParams()).toMatchObject({ [field]: search });
 });
 
 it('hides Create product from a member who may not create one', async () => {

@@ -36,9 +36,9 @@ export const StockRow = memo(function StockRow({
   const { t } = useTranslation();
   const { formatNumber, formatQuantity } = useFormatters();
   const { width } = useWindowDimensions();
-  const { isSmallPhone, isCompact, isExpanded } = useLayout();
+  const { isSmallPhone, isCompact, isExpanded, hasLargeText } = useLayout();
   const isNarrowPane = isExpanded && width < MIN_WIDTH_WITH_WIDE_PANE;
-  const hasTile = !isSmallPhone && !isNarrowPane;
+  const hasTile = !isSmallPhone && !isNarrowPane && !hasLargeText;
   const isBadgeUnderName = isCompact || isNarrowPane;
 
   const name = formatLevelName(level);

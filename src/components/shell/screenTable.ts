@@ -2,7 +2,7 @@ import type { IconName } from '@/components/ui';
 import type { SectionTone } from '@/constants/theme';
 import type { Badges, Member, Screen } from '@/services/api/generated';
 
-export const screenGroups = ['overview', 'stock', 'buying', 'records'] as const;
+const screenGroups = ['overview', 'stock', 'buying', 'records'] as const;
 
 interface ScreenDefinition {
   key: Screen;

@@ -35,7 +35,7 @@ export function ChipGroup<Value extends string>({
   );
 }
 
-export interface MultiChipGroupProps<Value extends string> extends FieldProps {
+interface MultiChipGroupProps<Value extends string> extends FieldProps {
   options: readonly Option<Value>[];
   value: readonly Value[];
   onChange: (value: Value[]) => void;

@@ -9,6 +9,7 @@ import { radius, spacing } from '@/constants/theme';
 import { Banner } from './Banner';
 import { Divider } from './Card';
 import { QueryState } from './QueryState';
+import { SkeletonGroup, SkeletonRows } from './Skeleton';
 import { Text } from './Text';
 import { createStylesHook, useAppTheme } from './theming';
 import { useRefreshControl } from './useRefreshControl';
@@ -91,11 +92,21 @@ export function PagedList<Item>({
     );
   }
 
+  function renderEmptyState() {
+    if (!query.isPlaceholderData) return emptyState;
+    // The empty result belongs to the previous filters, and says nothing about the current ones.
+    return (
+      <SkeletonGroup>
+        <SkeletonRows />
+      </SkeletonGroup>
+    );
+  }
+
   return (
     <QueryState query={query}>
       {() =>
         items.length === 0 ? (
-          emptyState
+          renderEmptyState()
         ) : (
           <View
             aria-busy={query.isPlaceholderData}

@@ -27,7 +27,7 @@ export function getContentColor(
   }
 }
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
   color?: ContentColor;
   weight?: keyof typeof fontFamilies;

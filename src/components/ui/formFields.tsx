@@ -1,12 +1,7 @@
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import type { TextInput } from 'react-native';
 
-import {
-  ChipGroup,
-  MultiChipGroup,
-  type ChipGroupProps,
-  type MultiChipGroupProps,
-} from './ChipGroup';
+import { ChipGroup, type ChipGroupProps } from './ChipGroup';
 import { SelectField, type SelectFieldProps } from './SelectField';
 import { SwitchRow, type SwitchRowProps } from './SwitchRow';
 import { TextField, type TextFieldProps } from './TextField';
@@ -62,22 +57,6 @@ export function FormChipGroup<Values extends FieldValues, Output>({
   const { field, fieldState } = useController({ control, name });
   return (
     <ChipGroup
-      {...props}
-      value={field.value}
-      onChange={field.onChange}
-      error={fieldState.error?.message}
-    />
-  );
-}
-
-export function FormMultiChipGroup<Values extends FieldValues, Output>({
-  control,
-  name,
-  ...props
-}: BoundProps<MultiChipGroupProps<string>, Values, Output>) {
-  const { field, fieldState } = useController({ control, name });
-  return (
-    <MultiChipGroup
       {...props}
       value={field.value}
       onChange={field.onChange}

@@ -6,15 +6,9 @@ export { ChipGroup, MultiChipGroup } from './ChipGroup';
 export { ConfirmDialog } from './ConfirmDialog';
 export { DateRangeChip, type DateRange } from './DateRangeChip';
 export { EmptyState } from './EmptyState';
-export { Field, FieldError, type Option } from './Field';
+export { Field, FieldError } from './Field';
 export { FilterBar, FilterChip } from './FilterChip';
-export {
-  FormChipGroup,
-  FormMultiChipGroup,
-  FormSelectField,
-  FormSwitchRow,
-  FormTextField,
-} from './formFields';
+export { FormChipGroup, FormSelectField, FormSwitchRow, FormTextField } from './formFields';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
 export { IconTile } from './IconTile';

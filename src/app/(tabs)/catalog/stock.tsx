@@ -1,0 +1,1 @@
+export { StockDetailPage as default } from '@/components/inventory/StockDetailPage';
