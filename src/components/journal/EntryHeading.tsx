@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useSourceLink } from '@/components/documents/useSourceLink';
 import {
@@ -18,8 +18,6 @@ import { useFormatters } from '@/hooks/useFormatters';
 import type { JournalEntry, JournalSourceType, JournalSyncStatus } from '@/services/api/generated';
 import { joinDetails } from '@/utils/joinDetails';
 
-const MIN_WIDTH_WITH_TILE = 360;
-
 const sourceAppearances: Record<JournalSourceType, { icon: IconName; tone: Tone }> = {
   receipt: { icon: 'download-outline', tone: 'amber' },
   reconcile: { icon: 'git-compare-outline', tone: 'amber' },
@@ -37,8 +35,8 @@ const statusTones: Record<JournalSyncStatus, Tone> = {
 export function EntryHeading({ entry }: { entry: JournalEntry }) {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
-  const { hasLargeText } = useLayout();
-  const hasTile = useWindowDimensions().width >= MIN_WIDTH_WITH_TILE && !hasLargeText;
+  const { hasLargeText, isSmallPhone } = useLayout();
+  const hasTile = !isSmallPhone && !hasLargeText;
   const { sourceType, transferId } = entry;
   const isTransferLoss = sourceType === 'adjustment' && transferId !== undefined;
   const openSource = useSourceLink(

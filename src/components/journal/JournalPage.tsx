@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatDayTitle } from '@/components/activity/formatDayTitle';
-import { LocationSwitcher, Page, PagedList, SkeletonRows } from '@/components/ui';
+import { LocationSwitcher, Page, PagedList } from '@/components/ui';
 import { useSelectedLocation } from '@/context/SelectedLocationContext';
 import { useMember } from '@/context/SessionContext';
 import { useJournal } from '@/hooks/useJournal';
@@ -42,15 +42,11 @@ export function JournalPage() {
           <JournalEntryRow key={entry.id} entry={entry} accountCodes={summary?.accountCodes} />
         )}
         emptyState={
-          list.query.isPlaceholderData ? (
-            <SkeletonRows />
-          ) : (
-            <JournalEmptyState
-              isConnected={Boolean(summary?.isConnected)}
-              syncStatus={syncStatus}
-              onClearFilter={() => setSyncStatus(undefined)}
-            />
-          )
+          <JournalEmptyState
+            isConnected={Boolean(summary?.isConnected)}
+            syncStatus={syncStatus}
+            onClearFilter={() => setSyncStatus(undefined)}
+          />
         }
       />
     </Page>

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { Button, EmptyState, SkeletonRows } from '@/components/ui';
+import { Button, EmptyState } from '@/components/ui';
 import { useIsAllowed } from '@/hooks/useIsAllowed';
 import type { VendorFilters } from '@/hooks/useVendors';
 
@@ -14,14 +14,11 @@ const ICONS = {
 
 interface VendorsEmptyStateProps {
   filters: VendorFilters;
-  /** The empty result answers the previous filters, and the next result is loading. */
-  isOutdated: boolean;
   onClearFilters: () => void;
 }
 
 export function VendorsEmptyState({
   filters: { search, archived },
-  isOutdated,
   onClearFilters,
 }: VendorsEmptyStateProps) {
   const { t } = useTranslation();
@@ -31,7 +28,6 @@ export function VendorsEmptyState({
   const isFiltered = Boolean(search || archived);
   const state = isFiltered ? filteredState : unfilteredState;
 
-  if (isOutdated && !search) return <SkeletonRows />;
   return (
     <EmptyState
       icon={ICONS[state]}

@@ -59,11 +59,7 @@ export function VendorsPage() {
           />
         )}
         emptyState={
-          <VendorsEmptyState
-            filters={appliedFilters}
-            isOutdated={vendors.query.isPlaceholderData}
-            onClearFilters={() => setFilters({})}
-          />
+          <VendorsEmptyState filters={appliedFilters} onClearFilters={() => setFilters({})} />
         }
         scrollResetKey={JSON.stringify(appliedFilters)}
       />
