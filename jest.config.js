@@ -1,3 +1,7 @@
+const { readFileSync } = require('node:fs');
+
+const { parse } = require('yaml');
+
 const UNTRANSPILED_PACKAGES = [
   'react-native',
   '@react-native',
@@ -6,12 +10,17 @@ const UNTRANSPILED_PACKAGES = [
   '@shopify/flash-list',
   'standard-navigation',
   'color',
-  'yaml',
 ];
+
+// Parsed here once, because parsing it inside each test file's sandbox takes seconds.
+const contractPaths = parse(
+  readFileSync(require.resolve('./server/api/openapi.yaml'), 'utf8'),
+).paths;
 
 const createProject = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
+  globals: { contractPaths },
   roots: ['<rootDir>/src'],
   testMatch: ['**/*.test.ts?(x)'],
   setupFilesAfterEnv: ['<rootDir>/dev/testing/setup.ts'],
@@ -33,4 +42,6 @@ module.exports = {
   projects: [createProject('ios'), createProject('android')],
   // The first test of a file loads every route, which is slow without a transform cache.
   testTimeout: 300_000,
+  // A worker keeps the modules of every file that it has run, and slows down as they pile up.
+  workerIdleMemoryLimit: '1200MB',
 };

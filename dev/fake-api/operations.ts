@@ -1,16 +1,9 @@
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
-
-import { parse } from 'yaml';
-
 import type { OperationId } from '@/services/api/OperationId';
 
-type PathItems = Record<string, Record<string, { operationId?: OperationId }>>;
+/** The `paths` object of the OpenAPI file, supplied by jest.config.js. */
+declare const contractPaths: Record<string, Record<string, { operationId?: OperationId }>>;
 
-const contractPath = path.resolve(__dirname, '../../server/api/openapi.yaml');
-const pathItems: PathItems = parse(readFileSync(contractPath, 'utf8')).paths;
-
-const operations = Object.entries(pathItems)
+const operations = Object.entries(contractPaths)
   .flatMap(([template, pathItem]) =>
     Object.entries(pathItem).flatMap(([method, { operationId }]) => {
       const pattern = new RegExp(`^${template.replace(/\{\w+\}/g, '[^/]+')}$`);

@@ -24,5 +24,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
+// React captures a stack for every element in development, and Jest's default depth is 100.
+Error.stackTraceLimit = 10;
+
 configure({ asyncUtilTimeout: 3000 });
 initializeLocalization();
