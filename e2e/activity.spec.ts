@@ -16,10 +16,13 @@ test.beforeEach(async ({ owner, openAs }) => {
 });
 
 test('shows an adjustment with its user, values, reason and note', async ({ page }) => {
-  await expect(page.getByText(ADJUSTMENT_SENTENCE)).toBeVisible();
-  await expect(page.getByText('On hand 12 → 9 · Reason: Used')).toBeVisible();
-  await expect(page.getByText('“Room 2”')).toBeVisible();
-  await expect(page.getByText('Sam Okafor')).toBeVisible();
+  const entry = page
+    .locator('div', { hasText: ADJUSTMENT_SENTENCE })
+    .filter({ hasText: 'Sam Okafor', hasNotText: 'Dana Whitfield' })
+    .last();
+
+  await expect(entry).toContainText('On hand 12 → 9 · Reason: Used');
+  await expect(entry).toContainText('“Room 2”');
 });
 
 test('filters by user', async ({ page }) => {

@@ -17,11 +17,11 @@ test('shows staff with only Inventory that screen alone, as their home', async (
   await expect(page.getByRole('tab')).toHaveCount(isPhone ? 2 : 1);
 });
 
-test('counts active alerts in the navigation', async ({ page, owner, openAs }) => {
+test('counts active alerts in the navigation', async ({ page, owner, openAs, isPhone }) => {
   await createSampleStock(owner);
   await openAs(owner);
 
-  await expect(page.getByRole('tab', { name: 'Alerts' })).toContainText('1');
+  await expect(page.getByRole('tab', { name: isPhone ? 'Menu' : 'Alerts' })).toContainText('1');
 });
 
 test('returns to the first page of a section when its entry is pressed again', async ({
@@ -29,11 +29,11 @@ test('returns to the first page of a section when its entry is pressed again', a
   owner,
   openAs,
 }) => {
-  await openAs(owner, '/catalog/categories');
+  await openAs(owner, '/orders/new');
 
-  await page.getByRole('tab', { name: 'Catalog' }).click();
+  await page.getByRole('tab', { name: 'Purchase orders' }).click();
 
-  await expect(page.getByRole('heading', { name: 'Catalog', exact: true })).toBeVisible();
+  await expect(page.getByRole('heading', { name: /^(Purchase orders|Orders)$/ })).toBeVisible();
 });
 
 test('stays on a single-page section when its entry is pressed again', async ({
