@@ -86,7 +86,19 @@ func describeViolation(violation *openapi3.SchemaError) string {
 		return fmt.Sprintf("Choose one of %v.", schema.Enum)
 	case "type":
 		return fmt.Sprintf("This must be of type %s.", strings.Join(schema.Type.Slice(), " or "))
+	case "pattern":
+		return describePatternViolation(violation)
 	default:
 		return "This isn't in the expected format."
 	}
+}
+
+func describePatternViolation(violation *openapi3.SchemaError) string {
+	if text, _ := violation.Value.(string); strings.TrimSpace(text) == "" {
+		return "This is required."
+	}
+	if violation.Schema.Example != nil {
+		return fmt.Sprintf("Use a format such as %v.", violation.Schema.Example)
+	}
+	return "This isn't in the expected format."
 }
