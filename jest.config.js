@@ -1,4 +1,5 @@
 const { readFileSync } = require('node:fs');
+const { availableParallelism } = require('node:os');
 
 const { parse } = require('yaml');
 
@@ -17,12 +18,12 @@ const contractPaths = parse(
   readFileSync(require.resolve('./server/api/openapi.yaml'), 'utf8'),
 ).paths;
 
-const createProject = (platform) => ({
+const createProject = (platform, testPattern) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   globals: { contractPaths },
   roots: ['<rootDir>/src'],
-  testMatch: ['**/*.test.ts?(x)'],
+  testMatch: [testPattern],
   setupFilesAfterEnv: ['<rootDir>/dev/testing/setup.ts'],
   transformIgnorePatterns: [
     `/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`,
@@ -39,9 +40,12 @@ const createProject = (platform) => ({
 });
 
 module.exports = {
-  projects: [createProject('ios'), createProject('android')],
+  // A test that renders nothing is the same on both platforms, so it runs once.
+  projects: [createProject('ios', '**/*.test.ts?(x)'), createProject('android', '**/*.test.tsx')],
+  // Jest's default leaves one core idle, which on two cores is half of them.
+  maxWorkers: Math.min(availableParallelism(), 4),
   // The first test of a file loads every route, which is slow without a transform cache.
   testTimeout: 300_000,
   // A worker keeps the modules of every file that it has run, and slows down as they pile up.
-  workerIdleMemoryLimit: '1200MB',
+  workerIdleMemoryLimit: '2500MB',
 };

@@ -33,7 +33,7 @@ export function createConfig({ seedsDemo }: { seedsDemo: boolean }): PlaywrightT
       timezoneId: 'America/Chicago',
       hasTouch: true,
       screenshot: 'only-on-failure',
-      launchOptions: { executablePath: findChromium() },
+      launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },
     },
     projects: [
       { name: 'tablet', use: { viewport: { width: 1194, height: 834 } } },
