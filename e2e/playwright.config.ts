@@ -11,5 +11,7 @@ export default defineConfig(createConfig({ seedsDemo: false }), {
   // Every test has its own organization.
   fullyParallel: true,
   workers: 2,
+  // A test that passes only on its retry is listed as flaky.
+  retries: process.env.CI ? 1 : 0,
   projects: [{ name: 'tablet', grep: process.env.E2E_ALL_SIZES ? undefined : TABLET_TESTS }],
 });

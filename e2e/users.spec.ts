@@ -18,6 +18,7 @@ import {
 import { getButton, getTextbox } from './support/catalog';
 import { expect, test } from './support/fixtures';
 import { waitForMailedCode } from './support/mail';
+import { trackRequests } from './support/network';
 import { submitSignIn, submitSignUp } from './support/signIn';
 
 const getCheckbox = (page: Page, name: string) => page.getByRole('checkbox', { name, exact: true });
@@ -132,9 +133,11 @@ test('deactivation ends the access of a member', async ({ page, owner, openAs })
 
 test('a deactivated member is signed out with the explanation', async ({ page, owner, openAs }) => {
   const staff = await createMember(owner, { screens: ['inventory', 'alerts'] });
+  const waitUntilIdle = trackRequests(page);
   await openAs(staff);
   await expect(page.getByRole('heading', { name: 'Inventory' })).toBeVisible();
-  await page.waitForLoadState('networkidle');
+  await expect(page.getByText('No products yet')).toBeVisible();
+  await waitUntilIdle();
 
   await changeMember(owner, staff.memberId, { active: false });
   await page.getByRole('tab', { name: 'Alerts' }).click();
@@ -157,9 +160,11 @@ test('a deactivated member leaves and can start an organization', async ({ page,
 
 test('the navigation follows changed grants without a restart', async ({ page, owner, openAs }) => {
   const staff = await createMember(owner, { screens: ['inventory', 'alerts'] });
+  const waitUntilIdle = trackRequests(page);
   await openAs(staff);
   await expect(page.getByRole('heading', { name: 'Inventory' })).toBeVisible();
-  await page.waitForLoadState('networkidle');
+  await expect(page.getByText('No products yet')).toBeVisible();
+  await waitUntilIdle();
 
   await changeMember(owner, staff.memberId, {
     screens: ['alerts', 'catalog'],

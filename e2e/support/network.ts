@@ -1,4 +1,4 @@
-import type { Page, Route } from '@playwright/test';
+import { expect, type Page, type Request, type Route } from '@playwright/test';
 
 import { API_URL } from './environment';
 
@@ -47,3 +47,17 @@ export const failRequests = (
   { status = 500, code = 'internal', message = 'Something went wrong on our side.' } = {},
 ) =>
   interceptRequests(page, pattern, (route) => route.fulfill({ status, json: { code, message } }));
+
+/**
+ * Call it before the page opens. Returns a function that waits until no API request is in flight,
+ * which Playwright's "networkidle" does not promise once the page has been idle before.
+ */
+export function trackRequests(page: Page) {
+  const pendingRequests = new Set<Request>();
+  page.on('request', (request) => {
+    if (request.url().startsWith(API_URL)) pendingRequests.add(request);
+  });
+  page.on('requestfinished', (request) => pendingRequests.delete(request));
+  page.on('requestfailed', (request) => pendingRequests.delete(request));
+  return () => expect.poll(() => pendingRequests.size).toBe(0);
+}
